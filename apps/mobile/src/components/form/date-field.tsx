@@ -1,0 +1,50 @@
+import { getLagosDate } from '@invoicing/domain/dates';
+import { formatShortDate } from '@invoicing/domain/format-date';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useDependencies } from '../../dependencies';
+import { getFieldText, type FieldProps } from './field';
+import { PickerInput, type PickerOptions } from './picker-input';
+
+interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output>, PickerOptions {
+  minimumDate?: string;
+  maximumDate?: string;
+}
+
+/** The form value is a date in the format YYYY-MM-DD. */
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  minimumDate,
+  maximumDate,
+  ...pickerProps
+}: DateFieldProps<Values, Output>): ReactElement {
+  const { DatePicker } = useDependencies();
+  const { field, fieldState } = useController({ control, name });
+  const date = getFieldText(field.value);
+
+  return (
+    <PickerInput
+      {...pickerProps}
+      icon="calendar-outline"
+      valueText={date === '' ? undefined : formatShortDate(date)}
+      errorMessage={fieldState.error?.message}
+      onClear={() => {
+        field.onChange(null);
+      }}
+      renderPicker={(closePicker) => (
+        <DatePicker
+          title={pickerProps.label}
+          value={date === '' ? (minimumDate ?? getLagosDate(new Date())) : date}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onSelect={(selectedDate) => {
+            closePicker();
+            field.onChange(selectedDate);
+          }}
+          onCancel={closePicker}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+/** "9012345678" becomes "901 234 5678". */
+export function formatAccountNumber(accountNumber: string): string {
+  return accountNumber.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
+}

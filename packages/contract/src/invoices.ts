@@ -36,7 +36,11 @@ const partySchema = z.object({
 });
 
 const invoicePartiesSchema = z.object({
-  supplier: partySchema.extend({ taxId: z.string().nullable(), registrationNumber: z.string().nullable() }),
+  supplier: partySchema.extend({
+    email: z.string(),
+    taxId: z.string().nullable(),
+    registrationNumber: z.string().nullable(),
+  }),
   client: partySchema,
 });
 

@@ -25,6 +25,10 @@ export function getStartOfLagosDay(date: string): Date {
   return new Date(Date.parse(date) - LAGOS_OFFSET_MS);
 }
 
+export function getLagosNoon(date: string): Date {
+  return new Date(getStartOfLagosDay(date).getTime() + DAY_MS / 2);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

@@ -38,3 +38,18 @@ export function getInvoiceStatus(invoice: InvoiceState, today: string): InvoiceS
   }
   return invoice.paidMinor + invoice.adjustedMinor > 0 ? 'partially_paid' : 'sent';
 }
+
+/** Returns the date on which the payments and adjustments, given oldest first, reached totalMinor. */
+export function findPaidDate(
+  totalMinor: number,
+  settlements: readonly { date: string; amountMinor: number }[],
+): string | null {
+  let settledMinor = 0;
+  for (const { date, amountMinor } of settlements) {
+    settledMinor += amountMinor;
+    if (settledMinor >= totalMinor) {
+      return date;
+    }
+  }
+  return null;
+}

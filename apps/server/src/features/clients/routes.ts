@@ -1,0 +1,45 @@
+import { clientEndpoints } from '@invoicing/contract/clients';
+
+import { publishEvent } from '../../database/publish-event.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Server } from '../../http/server.ts';
+import { deleteClient, getClient, insertClients, listClients, updateClient } from './queries.ts';
+
+export function registerClientRoutes(server: Server, { database, clock }: Dependencies): void {
+  server.route({
+    ...clientEndpoints.listClients,
+    handler: ({ session, query }) => listClients(database, session.profileId, query),
+  });
+
+  server.route({
+    ...clientEndpoints.createClient,
+    handler: async ({ session: { profileId }, body }) => {
+      await insertClients(database, profileId, [body], clock.now());
+      await publishEvent(database, profileId, { type: 'client.updated' });
+      return getClient(database, profileId, body.id);
+    },
+  });
+
+  server.route({
+    ...clientEndpoints.getClient,
+    handler: ({ session, params }) => getClient(database, session.profileId, params.id),
+  });
+
+  server.route({
+    ...clientEndpoints.updateClient,
+    handler: async ({ session: { profileId }, params, body }) => {
+      await updateClient(database, profileId, params.id, body);
+      await publishEvent(database, profileId, { type: 'client.updated' });
+      return getClient(database, profileId, params.id);
+    },
+  });
+
+  server.route({
+    ...clientEndpoints.deleteClient,
+    handler: async ({ session: { profileId }, params }, reply) => {
+      await deleteClient(database, profileId, params.id);
+      await publishEvent(database, profileId, { type: 'client.updated' });
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import type { Dependencies } from '../../dependencies.ts';
+import { findWallet } from '../wallet/queries.ts';
+import { applyAccountState } from './apply-account-state.ts';
+
+export const syncKycJob = { name: 'sync-kyc', payloadSchema: z.object({ profileId: z.string() }) };
+
+/** Asks the partner for the result of an undecided or rejected KYC request. */
+export async function syncKyc(dependencies: Dependencies, profileId: string): Promise<void> {
+  const wallet = await findWallet(dependencies.database, { profileId });
+  if (wallet?.status === 'pending' || wallet?.status === 'rejected') {
+    const state = await dependencies.bankingPartner.syncAccount(wallet.partnerCustomerId);
+    await applyAccountState(dependencies, profileId, state);
+  }
+}

@@ -1,0 +1,45 @@
+import { projectEndpoints } from '@invoicing/contract/projects';
+
+import { publishEvent } from '../../database/publish-event.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Server } from '../../http/server.ts';
+import { deleteProject, getProject, insertProject, listProjects, updateProject } from './queries.ts';
+
+export function registerProjectRoutes(server: Server, { database }: Dependencies): void {
+  server.route({
+    ...projectEndpoints.listProjects,
+    handler: ({ session, query }) => listProjects(database, session.profileId, query),
+  });
+
+  server.route({
+    ...projectEndpoints.createProject,
+    handler: async ({ session: { profileId }, body }) => {
+      await insertProject(database, profileId, body);
+      await publishEvent(database, profileId, { type: 'project.updated' });
+      return getProject(database, profileId, body.id);
+    },
+  });
+
+  server.route({
+    ...projectEndpoints.getProject,
+    handler: ({ session, params }) => getProject(database, session.profileId, params.id),
+  });
+
+  server.route({
+    ...projectEndpoints.updateProject,
+    handler: async ({ session: { profileId }, params, body }) => {
+      await updateProject(database, profileId, params.id, body);
+      await publishEvent(database, profileId, { type: 'project.updated' });
+      return getProject(database, profileId, params.id);
+    },
+  });
+
+  server.route({
+    ...projectEndpoints.deleteProject,
+    handler: async ({ session: { profileId }, params }, reply) => {
+      await deleteProject(database, profileId, params.id);
+      await publishEvent(database, profileId, { type: 'project.updated' });
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,7 @@
+import type { IncomingMessage, Server as HttpServer, ServerResponse } from 'node:http';
+
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+/** Fastify, with handler types inferred from the contract's zod schemas. */
+export type Server = FastifyInstance<HttpServer, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { setFormErrors } from '../../api/form-errors';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../button';
 import type { IconName } from '../icon';
 import { Notice } from '../notice';
+import { submitForm } from './submit-form';
 
 const FIELD_ERRORS_MESSAGE = 'Check the marked fields and try again.';
 
@@ -35,14 +35,6 @@ export function SubmitButton<Values extends FieldValues, Output>({
   const hasFailed = isSubmitted && Object.keys(errors).length > 0;
   const errorMessage = hasFailed ? (errors.root?.message ?? FIELD_ERRORS_MESSAGE) : undefined;
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      await onSubmit(values);
-    } catch (error) {
-      setFormErrors(form, error);
-    }
-  });
-
   return (
     <View style={styles.container}>
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} shouldAnnounce />}
@@ -53,7 +45,7 @@ export function SubmitButton<Values extends FieldValues, Output>({
         isDisabled={isSubmitDisabled}
         isLoading={isSubmitting}
         requiresNetwork={requiresNetwork}
-        onPress={() => void submitForm()}
+        onPress={() => void submitForm(form, onSubmit)}
       />
     </View>
   );

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FLOATING_SHADOW, SPACING } from '../../theme/metrics';
 import { useCardStyle } from '../card';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
+import { useBackButton } from '../use-back-button';
 import { useOfflineReason } from '../use-offline-reason';
 
 export interface MenuAction {
@@ -27,16 +28,7 @@ interface ActionMenuProps {
  */
 export function ActionMenu({ actions, onClose }: ActionMenuProps): ReactElement {
   const cardStyle = useCardStyle();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => {
-      subscription.remove();
-    };
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -7,7 +7,7 @@ import { useRecordId } from '../../components/form/use-record-id';
 import type { CreateFormProps } from '../../components/sheet/record-sheet';
 import { SheetForm } from '../../components/sheet/sheet-form';
 import { ClientFormFields, useClientForm } from './client-form';
-import { useClient, useCreateClient } from './queries';
+import { useClient, useSaveNewClient } from './queries';
 import { useClientSource } from './use-client-source';
 
 /** Chooses or creates an active client. The form value is the client's id. */
@@ -31,14 +31,15 @@ export function ClientField<Values extends FieldValues, Output>(
 function NewClientForm({ initialName, onCreated }: CreateFormProps<Client>): ReactElement {
   const id = useRecordId();
   const form = useClientForm({ name: initialName });
-  const createMutation = useCreateClient();
+  const saveNewClient = useSaveNewClient();
 
   return (
     <SheetForm
       form={form}
       submitLabel="Save client"
+      requiresNetwork={false}
       onSubmit={async (fields) => {
-        onCreated(await createMutation.mutateAsync({ body: { id, ...fields } }));
+        onCreated(await saveNewClient({ id, ...fields }));
       }}
     >
       <ClientFormFields control={form.control} />

@@ -5,11 +5,12 @@ import { FilterChips } from '../../components/filter-chips';
 import { FloatingButton } from '../../components/floating-button';
 import { ListRow } from '../../components/list-row';
 import type { Option } from '../../components/option';
+import { OUTBOX_BADGES } from '../../components/outbox-status';
 import { PaginatedList } from '../../components/paginated-list';
 import { Screen } from '../../components/screen/screen';
 import { SearchField } from '../../components/search-field';
 import { useLinkTo } from '../../components/use-link-to';
-import { useClients } from './queries';
+import { useClients, type ListedClient } from './queries';
 
 type ClientStatus = ClientListQuery['status'];
 
@@ -34,18 +35,25 @@ export function ClientListScreen(): ReactElement {
             <FilterChips accessibilityLabel="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
           </>
         }
-        renderItem={(client) => (
-          <ListRow
-            avatar={{ name: client.name }}
-            title={client.name}
-            subtitle={client.email ?? client.phone}
-            onPress={linkTo(`/clients/${client.id}`)}
-          />
-        )}
+        renderItem={(client) => <ClientRow client={client} />}
         emptyState={search === '' ? <NoClients status={status} /> : <NoMatches />}
       />
       <FloatingButton accessibilityLabel="New client" onPress={linkTo('/clients/new')} />
     </Screen>
+  );
+}
+
+function ClientRow({ client }: { client: ListedClient }): ReactElement {
+  const linkTo = useLinkTo();
+  const { id, name, outboxStatus } = client;
+  return (
+    <ListRow
+      avatar={{ name }}
+      title={name}
+      subtitle={client.email ?? client.phone}
+      badge={outboxStatus && OUTBOX_BADGES[outboxStatus]}
+      onPress={linkTo(outboxStatus ? `/clients/${id}/edit` : `/clients/${id}`)}
+    />
   );
 }
 

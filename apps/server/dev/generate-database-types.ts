@@ -1,9 +1,7 @@
 // Entry point of `npm run db:types`: rewrites schema.generated.ts from the migrations.
 
 import path from 'node:path';
-
 import { generate, PostgresDialect } from 'kysely-codegen';
-
 import { createDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { createLogger } from '../src/logger.ts';
@@ -20,9 +18,14 @@ try {
     camelCase: true,
     // These mirror the type parsers of createDatabase.
     typeMapping: { int8: 'number', date: 'string', timestamptz: 'string', numeric: 'string' },
-    customImports: { InvoiceParties: '@invoicing/contract/invoices', Profile: '@invoicing/contract/profile' },
+    customImports: {
+      InvoiceTemplate: '@invoicing/contract/recurring-invoices',
+      InvoiceParties: '@invoicing/contract/invoices',
+      Profile: '@invoicing/contract/profile',
+    },
     overrides: {
       columns: {
+        'recurring_invoices.template': 'InvoiceTemplate',
         'invoices.parties': 'InvoiceParties | null',
         'profiles.own_account': "Profile['ownAccount']",
         'profiles.payment_instructions': "Generated<Profile['paymentInstructions']>",

@@ -1,5 +1,6 @@
 import { ApiError } from './api-error.ts';
 import type { Dependencies } from './dependencies.ts';
+import { registerAdjustmentRoutes } from './features/adjustments/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBankWebhookRoutes } from './features/bank-webhook/routes.ts';
 import { registerBankRoutes } from './features/banks/routes.ts';
@@ -36,6 +37,7 @@ import { registerWalletRoutes } from './features/wallet/routes.ts';
 import type { Server } from './http/server.ts';
 
 export async function registerRoutes(server: Server, dependencies: Dependencies): Promise<void> {
+  registerAdjustmentRoutes(server, dependencies);
   registerAuthRoutes(server, dependencies);
   registerBankRoutes(server, dependencies);
   registerClientRoutes(server, dependencies);

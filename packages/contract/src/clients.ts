@@ -1,7 +1,7 @@
 import { z } from 'zod';
-
 import { defineEndpoints, idParamsSchema, NO_CONTENT } from './endpoint.ts';
 import { allowBlank, emailSchema, idSchema, nameSchema, noteSchema, searchSchema, timestampSchema } from './fields.ts';
+import { historySchema } from './history.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { phoneSchema } from './phone.ts';
 
@@ -16,6 +16,9 @@ export const clientSchema = z.object({
 });
 
 export type Client = z.infer<typeof clientSchema>;
+
+const clientDetailSchema = clientSchema.extend(historySchema.shape);
+export type ClientDetail = z.infer<typeof clientDetailSchema>;
 
 export const clientFieldsSchema = z.object({
   name: nameSchema,
@@ -57,7 +60,7 @@ export const clientEndpoints = defineEndpoints({
   getClient: {
     method: 'GET',
     url: '/clients/:id',
-    schema: { summary: 'Get a client', params: idParamsSchema, response: { 200: clientSchema } },
+    schema: { summary: 'Get a client with its totals', params: idParamsSchema, response: { 200: clientDetailSchema } },
   },
   updateClient: {
     method: 'PATCH',
@@ -66,7 +69,7 @@ export const clientEndpoints = defineEndpoints({
       summary: 'Update or archive a client',
       params: idParamsSchema,
       body: clientChangesSchema,
-      response: { 200: clientSchema },
+      response: { 200: clientDetailSchema },
     },
   },
   deleteClient: {

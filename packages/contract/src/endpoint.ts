@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-import { idSchema } from './fields.ts';
+import { idSchema, yearSchema } from './fields.ts';
 
 /** One HTTP operation, in the shape of Fastify's route options. The server adds a handler; the app calls it. */
 export interface Endpoint {
@@ -29,3 +28,5 @@ export const NO_AUTHENTICATION = [] as const;
 export const NO_CONTENT = { 204: z.undefined() };
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+export const yearParamsSchema = z.object({ year: yearSchema });

@@ -7,6 +7,7 @@ export const ERROR_STATUS_CODES = {
   allocations_exceed_credit: 400,
   unsupported_image: 400,
   unreadable_file: 400,
+  unsupported_encoding: 400,
 
   unauthenticated: 401,
   invalid_sign_in_code: 401,
@@ -43,6 +44,7 @@ export const ERROR_STATUS_CODES = {
   wallet_expense_immutable: 409,
   expense_not_in_review: 409,
   too_many_images: 409,
+  recurrence_ended: 409,
   record_changed: 409,
 
   payload_too_large: 413,

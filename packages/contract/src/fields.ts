@@ -76,3 +76,5 @@ export const nairaValueSchema = z.object({
 });
 
 export type NairaValue = z.infer<typeof nairaValueSchema>;
+
+export const monthSchema = z.coerce.number<number>().int().min(1).max(12);

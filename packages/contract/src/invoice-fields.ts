@@ -1,6 +1,5 @@
 import { findPricingError, type PricingError } from '@invoicing/domain/invoice-totals';
 import { z } from 'zod';
-
 import {
   amountSchema,
   createIdSchema,
@@ -71,6 +70,10 @@ export const invoiceFieldsSchema = baseFieldsSchema
 
 export type InvoiceFields = z.infer<typeof invoiceFieldsSchema>;
 
-export const newInvoiceSchema = invoiceFieldsSchema.safeExtend({ id: idSchema });
+export const newInvoiceSchema = invoiceFieldsSchema.safeExtend({
+  id: idSchema,
+  /** Makes the draft a correction, which replaces that sent invoice when it is sent. */
+  originalInvoiceId: idSchema.nullish(),
+});
 
 export type NewInvoice = z.infer<typeof newInvoiceSchema>;

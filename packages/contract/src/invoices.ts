@@ -1,6 +1,5 @@
 import { INVOICE_STATUSES } from '@invoicing/domain/invoice-status';
 import { z } from 'zod';
-
 import { adjustmentSchema } from './adjustments.ts';
 import { defineEndpoints, idParamsSchema, NO_CONTENT } from './endpoint.ts';
 import { currencySchema, idSchema, searchSchema, timestampSchema } from './fields.ts';
@@ -66,6 +65,10 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   paymentReference: z.string(),
   payments: z.array(paymentSchema),
   adjustments: z.array(adjustmentSchema),
+  /** The invoice that this one corrects. */
+  originalInvoiceId: z.string().nullable(),
+  /** The correction that voided this invoice. */
+  replacementInvoiceId: z.string().nullable(),
   sentAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });
@@ -134,6 +137,16 @@ export const invoiceEndpoints = defineEndpoints({
       body: z.object({ channel: sendChannelSchema }),
       response: { 200: invoiceSchema },
     },
+  },
+  getInvoicePdf: {
+    method: 'GET',
+    url: '/invoices/:id/pdf',
+    schema: { summary: 'Render an invoice as a PDF', params: idParamsSchema, produces: ['application/pdf'] },
+  },
+  sendReminder: {
+    method: 'POST',
+    url: '/invoices/:id/reminders',
+    schema: { summary: 'E-mail a reminder of the balance', params: idParamsSchema, response: NO_CONTENT },
   },
   voidInvoice: {
     method: 'POST',

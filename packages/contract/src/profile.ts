@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-import { bankAccountSchema } from './banks.ts';
+import { bankAccountInputSchema, bankAccountSchema } from './banks.ts';
 import { defineEndpoints, NO_CONTENT } from './endpoint.ts';
 import {
   allowBlank,
@@ -36,6 +35,7 @@ export const profileSchema = z.object({
   paymentInstructions: z.partialRecord(currencySchema, z.string()),
   /** The destination of "Pay myself". */
   ownAccount: bankAccountSchema.nullable(),
+  shouldSendReminders: z.boolean(),
   createdAt: timestampSchema,
 });
 
@@ -58,6 +58,8 @@ export const profileChangesSchema = z
       .min(1, 'Enter a number above zero')
       .max(999_999_999, 'This number is too large'),
     taxYear: yearSchema.nullable(),
+    shouldSendReminders: z.boolean(),
+    ownAccount: bankAccountInputSchema.nullable(),
     paymentInstructions: z.partialRecord(currencySchema, createTextSchema(MAX_NOTE_LENGTH)),
   })
   .partial();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-
 import { defineEndpoints, idParamsSchema, NO_CONTENT } from './endpoint.ts';
 import { createIdSchema, idSchema, nameSchema, searchSchema } from './fields.ts';
+import { historySchema } from './history.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 
 const projectStatusSchema = z.enum(['active', 'closed']);
@@ -15,6 +15,9 @@ export const projectSchema = z.object({
 });
 
 export type Project = z.infer<typeof projectSchema>;
+
+const projectDetailSchema = projectSchema.extend(historySchema.shape);
+export type ProjectDetail = z.infer<typeof projectDetailSchema>;
 
 export const projectFieldsSchema = z.object({ clientId: createIdSchema('Choose a client'), name: nameSchema });
 
@@ -47,12 +50,16 @@ export const projectEndpoints = defineEndpoints({
   createProject: {
     method: 'POST',
     url: '/projects',
-    schema: { summary: 'Create a project', body: newProjectSchema, response: { 200: projectSchema } },
+    schema: { summary: 'Create a project', body: newProjectSchema, response: { 200: projectDetailSchema } },
   },
   getProject: {
     method: 'GET',
     url: '/projects/:id',
-    schema: { summary: 'Get a project', params: idParamsSchema, response: { 200: projectSchema } },
+    schema: {
+      summary: 'Get a project with its totals',
+      params: idParamsSchema,
+      response: { 200: projectDetailSchema },
+    },
   },
   updateProject: {
     method: 'PATCH',
@@ -61,7 +68,7 @@ export const projectEndpoints = defineEndpoints({
       summary: 'Rename, close or reopen a project',
       params: idParamsSchema,
       body: projectChangesSchema,
-      response: { 200: projectSchema },
+      response: { 200: projectDetailSchema },
     },
   },
   deleteProject: {

@@ -1,6 +1,5 @@
 import { TRANSFER_STATUSES } from '@invoicing/domain/transfer-status';
 import { z } from 'zod';
-
 import { defineEndpoints } from './endpoint.ts';
 import { timestampSchema } from './fields.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
@@ -51,6 +50,12 @@ export const walletTransactionSchema = z.object({
 
 export type WalletTransaction = z.infer<typeof walletTransactionSchema>;
 
+const transactionListQuerySchema = pageQuerySchema.extend({
+  /** Selects the credits that have an unallocated part of this type. */
+  creditType: creditTypeSchema.optional(),
+});
+export type TransactionListQuery = z.infer<typeof transactionListQuerySchema>;
+
 export const walletEndpoints = defineEndpoints({
   getWallet: { method: 'GET', url: '/wallet', schema: { summary: 'Get the wallet', response: { 200: walletSchema } } },
   listTransactions: {
@@ -58,7 +63,7 @@ export const walletEndpoints = defineEndpoints({
     url: '/wallet/transactions',
     schema: {
       summary: 'List wallet transactions',
-      querystring: pageQuerySchema,
+      querystring: transactionListQuerySchema,
       response: { 200: createPageSchema(walletTransactionSchema) },
     },
   },

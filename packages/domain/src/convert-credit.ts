@@ -16,12 +16,15 @@ export function convertCredit(
   invoice: { currency: Currency; balanceDueMinor: number },
   dollarRates: readonly DollarRate[],
 ): { amountMinor: number; rate: ExchangeRate } {
+  const rate = findExchangeRate(dollarRates, invoice.currency, credit.date);
+  if (invoice.currency === 'NGN') {
+    return { amountMinor: credit.amountKobo, rate };
+  }
   for (let ageDays = 0; ageDays <= QUOTE_VALIDITY_DAYS; ageDays += 1) {
     const quotedRate = findExchangeRate(dollarRates, invoice.currency, addDays(credit.date, -ageDays));
     if (convertToNgn(invoice.balanceDueMinor, quotedRate) === credit.amountKobo) {
       return { amountMinor: invoice.balanceDueMinor, rate: quotedRate };
     }
   }
-  const rate = findExchangeRate(dollarRates, invoice.currency, credit.date);
   return { amountMinor: convertFromNgn(credit.amountKobo, rate), rate };
 }

@@ -60,3 +60,18 @@ export function getPeriodRange({ year, month }: Period): DateRange {
   const lastDay = new Date(Date.UTC(year, month ?? 12, 0));
   return { fromDate: getLagosDate(firstDay), toDate: getLagosDate(lastDay) };
 }
+
+/** Returns the smallest range that contains `dates`, which must not be empty. */
+export function getEnclosingRange(dates: readonly string[]): DateRange {
+  return {
+    fromDate: dates.reduce((earliestDate, date) => (date < earliestDate ? date : earliestDate)),
+    toDate: dates.reduce((latestDate, date) => (date > latestDate ? date : latestDate)),
+  };
+}
+
+/** A day that the target month lacks becomes its last day. */
+export function addMonths(date: string, monthCount: number): string {
+  const { year, month, day } = getDateParts(date);
+  const { fromDate, toDate } = getPeriodRange({ year, month: month + monthCount });
+  return day > getDateParts(toDate).day ? toDate : addDays(fromDate, day - 1);
+}

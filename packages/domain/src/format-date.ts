@@ -1,6 +1,6 @@
 import { getDateParts } from './dates.ts';
 
-const MONTH_NAMES = [
+export const MONTH_NAMES = [
   'January',
   'February',
   'March',

@@ -1,5 +1,7 @@
 import { type Currency, CURRENCY_SYMBOLS } from './currency.ts';
 import { divideDecimals } from './decimal.ts';
+import { formatShortDate } from './format-date.ts';
+import type { StoredRate } from './fx.ts';
 
 export function groupThousands(digits: string): string {
   return digits.replace(/\B(?=(\d{3})+$)/g, ',');
@@ -27,6 +29,11 @@ export function formatMoneyShort(amountMinor: number, currency: Currency = 'NGN'
 }
 
 /** "$1 = ₦1,396.96", with the four decimals that the Central Bank publishes at most. */
-export function formatExchangeRate(fxRate: string, currency: Currency): string {
+function formatExchangeRate(fxRate: string, currency: Currency): string {
   return `${CURRENCY_SYMBOLS[currency]}1 = ₦${divideDecimals(fxRate, 1, 4).replace(/^\d+/, groupThousands)}`;
+}
+
+/** "$1 = ₦1,396.96 on 24 Dec 2026 (rate estimated)". */
+export function formatStoredRate({ fxRate, fxRateDate, isRateEstimated }: StoredRate, currency: Currency): string {
+  return `${formatExchangeRate(fxRate, currency)} on ${formatShortDate(fxRateDate)}${isRateEstimated ? ' (rate estimated)' : ''}`;
 }

@@ -30,8 +30,9 @@ function findDollarRate(dollarRates: readonly DollarRate[], currency: Currency, 
   if (currency === 'USD') {
     return { currency, date, ratePerUsd: '1' };
   }
-  const currencyRates = dollarRates.filter((rate) => rate.currency === currency);
-  const dollarRate = currencyRates.filter((rate) => rate.date <= date).at(-1) ?? currencyRates[0];
+  const dollarRate =
+    dollarRates.findLast((rate) => rate.currency === currency && rate.date <= date) ??
+    dollarRates.find((rate) => rate.currency === currency);
   if (dollarRate === undefined) {
     throw new RangeError(`dollarRates has no rate for currency ${currency}`);
   }

@@ -1,13 +1,14 @@
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
-
 import type { Database } from '../database/database.ts';
 
 /** A payload holds ids only: it outlives the records that it names, and must never contain a secret. */
 export interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
+  /** How many of these jobs one process runs at once. The default is 1. */
+  concurrency?: number;
 }
 
 /** A job runs at least once, and is retried with backoff while its handler throws. */
@@ -37,7 +38,7 @@ const QUEUE_OPTIONS = {
   heartbeatSeconds: 10,
 };
 
-const WORKER_OPTIONS = { localConcurrency: 2, notifyPollingIntervalSeconds: 2, burstWhenBatchFull: true };
+const WORKER_OPTIONS = { notifyPollingIntervalSeconds: 2, burstWhenBatchFull: true };
 
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
   const boss = new PgBoss({
@@ -52,9 +53,13 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
   });
   await boss.start();
 
-  async function startQueue(name: string, handleData: (data: unknown) => Promise<void>): Promise<void> {
+  async function startQueue(
+    name: string,
+    handleData: (data: unknown) => Promise<void>,
+    localConcurrency = 1,
+  ): Promise<void> {
     await boss.createQueue(name, QUEUE_OPTIONS);
-    await boss.work(name, WORKER_OPTIONS, async ([job]) => {
+    await boss.work(name, { ...WORKER_OPTIONS, localConcurrency }, async ([job]) => {
       try {
         await handleData(job?.data);
       } catch (error) {
@@ -68,7 +73,8 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
     async enqueueJob(database, job, payload, options) {
       await boss.send(job.name, payload, { db: fromKysely(database), startAfter: options?.delaySeconds });
     },
-    startWorker: (job, handleJob) => startQueue(job.name, (data) => handleJob(job.payloadSchema.parse(data))),
+    startWorker: (job, handleJob) =>
+      startQueue(job.name, (data) => handleJob(job.payloadSchema.parse(data)), job.concurrency),
     async scheduleJob(name, cronExpression, handleJob) {
       await startQueue(name, handleJob);
       // The next occurrence supersedes a failed one.

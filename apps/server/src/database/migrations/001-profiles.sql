@@ -1,5 +1,8 @@
 create type currency as enum ('NGN', 'USD', 'EUR', 'GBP');
 
+-- Orders the rows of every list. One sequence serves all tables, so a list can also merge several of them.
+create sequence record_sequence;
+
 create table profiles (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
@@ -15,6 +18,7 @@ create table profiles (
   tax_year integer,
   payment_instructions jsonb not null default '{}',
   own_account jsonb,
+  should_send_reminders boolean not null default false,
   created_at timestamptz not null
 );
 

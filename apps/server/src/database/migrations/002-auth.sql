@@ -8,7 +8,7 @@ create table sign_in_codes (
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   token_hash text not null unique,
   device_name text,
   last_used_at timestamptz not null,

@@ -1,7 +1,7 @@
 create table clients (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   name text not null,
   email text,
   phone text,
@@ -18,7 +18,7 @@ create type project_status as enum ('active', 'closed');
 create table projects (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   client_id uuid not null,
   name text not null,
   status project_status not null default 'active',

@@ -1,7 +1,7 @@
 create table vendors (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   name text not null,
   bank_code text not null,
   bank_name text not null,

@@ -27,7 +27,7 @@ create type credit_type as enum ('unassigned', 'other_income', 'owner_contributi
 create table wallet_transactions (
   id uuid primary key default gen_random_uuid(),
   profile_id uuid not null references wallets (profile_id),
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   direction transaction_direction not null,
   status transaction_status not null,
   amount_kobo bigint not null check (amount_kobo > 0),
@@ -50,7 +50,11 @@ create table wallet_transactions (
 );
 
 create index wallet_transactions_list on wallet_transactions (profile_id, date, sequence_number);
-create index wallet_transactions_unallocated on wallet_transactions (profile_id, date) where unallocated_kobo > 0;
+create index wallet_transactions_unallocated on wallet_transactions (profile_id, date, sequence_number)
+  where unallocated_kobo > 0;
+create index wallet_transactions_sender on wallet_transactions (profile_id, counterparty_name, sequence_number)
+  where direction = 'credit' and unallocated_kobo < amount_kobo;
+create index wallet_transactions_pending on wallet_transactions (profile_id) where status = 'pending';
 create index wallet_transactions_vendor on wallet_transactions (profile_id, vendor_id) where vendor_id is not null;
 
 create type ledger_entry_type as enum ('credit', 'hold', 'refund');
@@ -63,7 +67,7 @@ create table ledger_entries (
   -- Negative for a hold.
   amount_kobo bigint not null check ((amount_kobo < 0) = (entry_type = 'hold')),
   balance_after_kobo bigint not null check (balance_after_kobo >= 0),
-  created_at timestamptz not null default now(),
+  created_at timestamptz not null,
   -- A transaction is credited, held or refunded at most once.
   unique (profile_id, wallet_transaction_id, entry_type),
   foreign key (profile_id, wallet_transaction_id) references wallet_transactions (profile_id, id)

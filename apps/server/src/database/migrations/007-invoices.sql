@@ -2,7 +2,7 @@
 create table invoices (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   client_id uuid not null,
   project_id uuid,
   number text not null,
@@ -26,6 +26,8 @@ create table invoices (
   voided_at timestamptz,
   -- The latest correction of a void invoice, to which its link and payment reference lead.
   replacement_invoice_id uuid,
+  -- The invoice that this one corrects, and replaces when it is sent.
+  original_invoice_id uuid,
   created_at timestamptz not null,
   unique (profile_id, id),
   unique (profile_id, number),
@@ -34,7 +36,9 @@ create table invoices (
   foreign key (profile_id, client_id, project_id) references projects (profile_id, client_id, id)
     on delete set null (project_id),
   foreign key (profile_id, replacement_invoice_id) references invoices (profile_id, id)
-    on delete set null (replacement_invoice_id)
+    on delete set null (replacement_invoice_id),
+  foreign key (profile_id, original_invoice_id) references invoices (profile_id, id)
+    on delete set null (original_invoice_id)
 );
 
 create index invoices_list on invoices (profile_id, sequence_number);
@@ -42,6 +46,7 @@ create index invoices_client on invoices (profile_id, client_id, sequence_number
 create index invoices_project on invoices (profile_id, project_id, sequence_number) where project_id is not null;
 create index invoices_replacement on invoices (profile_id, replacement_invoice_id)
   where replacement_invoice_id is not null;
+create index invoices_original on invoices (profile_id, original_invoice_id) where original_invoice_id is not null;
 create index invoices_draft on invoices (profile_id, sequence_number) where voided_at is null and sent_at is null;
 create index invoices_void on invoices (profile_id, sequence_number) where voided_at is not null;
 create index invoices_outstanding on invoices (profile_id, sequence_number)

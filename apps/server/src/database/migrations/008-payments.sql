@@ -4,7 +4,7 @@ create type payment_source as enum ('wallet_credit', 'external');
 create table payments (
   id uuid primary key default gen_random_uuid(),
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   invoice_id uuid not null,
   source payment_source not null,
   wallet_transaction_id uuid check ((wallet_transaction_id is not null) = (source = 'wallet_credit')),
@@ -26,14 +26,14 @@ create table payments (
 create index payments_invoice on payments (profile_id, invoice_id);
 create index payments_credit on payments (profile_id, wallet_transaction_id) where wallet_transaction_id is not null;
 create index payments_list on payments (profile_id, received_date, sequence_number)
-  include (amount_ngn_kobo, vat_ngn_kobo) where reversed_at is null;
+  include (amount_ngn_kobo, vat_ngn_kobo, is_rate_estimated) where reversed_at is null;
 
 create type adjustment_type as enum ('withholding_tax', 'write_off');
 
 create table adjustments (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   invoice_id uuid not null,
   adjustment_type adjustment_type not null,
   amount_minor bigint not null check (amount_minor > 0),

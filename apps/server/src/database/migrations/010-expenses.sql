@@ -5,7 +5,7 @@ create type expense_status as enum ('paid', 'pending', 'needs_review');
 create table expenses (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   amount_minor bigint not null check (amount_minor > 0),
   currency currency not null,
   amount_ngn_kobo bigint not null,
@@ -15,6 +15,8 @@ create table expenses (
   date date not null,
   category expense_category not null,
   is_capital_asset boolean not null default false,
+  -- Marks an expense that logs the wallet's fees.
+  is_wallet_fee boolean not null default false,
   source expense_source not null,
   status expense_status not null,
   vendor_id uuid,
@@ -30,6 +32,10 @@ create table expenses (
 );
 
 create index expenses_list on expenses (profile_id, date, sequence_number);
+create index expenses_category on expenses (profile_id, category, date, sequence_number);
+create index expenses_source on expenses (profile_id, source, date, sequence_number);
+create index expenses_capital on expenses (profile_id, date) where is_capital_asset;
+create index expenses_unpaid on expenses (profile_id, date, sequence_number) where status <> 'paid';
 create index expenses_vendor on expenses (profile_id, vendor_id, date, sequence_number) where vendor_id is not null;
 create index expenses_client on expenses (profile_id, client_id, date, sequence_number) where client_id is not null;
 create index expenses_project on expenses (profile_id, project_id, date, sequence_number) where project_id is not null;
@@ -37,7 +43,7 @@ create index expenses_project on expenses (profile_id, project_id, date, sequenc
 create table receipt_images (
   id uuid primary key,
   profile_id uuid not null,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   expense_id uuid not null,
   storage_path text not null,
   width integer not null,

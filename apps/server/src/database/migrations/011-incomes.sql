@@ -2,7 +2,7 @@
 create table incomes (
   id uuid primary key,
   profile_id uuid not null references profiles on delete cascade,
-  sequence_number bigint generated always as identity,
+  sequence_number bigint not null default nextval('record_sequence'),
   amount_minor bigint not null check (amount_minor > 0),
   currency currency not null,
   amount_ngn_kobo bigint not null,

@@ -2,9 +2,8 @@ import type { SessionSummary } from '@invoicing/contract/auth';
 import type { Page, PageQuery } from '@invoicing/contract/pagination';
 import { DAY_MS } from '@invoicing/domain/dates';
 import type { Insertable } from 'kysely';
-
-import { requireFound } from '../../api-error.ts';
 import type { Database } from '../../database/database.ts';
+import { deleteOwnedRow } from '../../database/delete-owned-row.ts';
 import { fetchPage, sortByCreation } from '../../database/pagination.ts';
 import type { Sessions } from '../../database/schema.generated.ts';
 import type { Session } from '../../session.ts';
@@ -68,13 +67,7 @@ export async function updateLastUsedAt(database: Database, session: Session, now
 }
 
 export async function deleteSession(database: Database, profileId: string, sessionId: string): Promise<void> {
-  const row = await database
-    .deleteFrom('sessions')
-    .where('profileId', '=', profileId)
-    .where('id', '=', sessionId)
-    .returning('id')
-    .executeTakeFirst();
-  requireFound(row, `sessionId ${sessionId}`);
+  await deleteOwnedRow(database, 'sessions', profileId, sessionId);
 }
 
 export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Client, ClientChanges, ClientListQuery, NewClient } from '@invoicing/contract/clients';
 import type { Page } from '@invoicing/contract/pagination';
-
 import { ApiError, requireFound } from '../../api-error.ts';
 import { type Database, isForeignKeyViolation } from '../../database/database.ts';
+import { deleteOwnedRow } from '../../database/delete-owned-row.ts';
 import { containsText } from '../../database/expressions.ts';
 import { fetchPage, sortByCreation } from '../../database/pagination.ts';
 
@@ -54,13 +54,7 @@ export async function updateClient(
 
 export async function deleteClient(database: Database, profileId: string, clientId: string): Promise<void> {
   try {
-    const row = await database
-      .deleteFrom('clients')
-      .where('profileId', '=', profileId)
-      .where('id', '=', clientId)
-      .returning('id')
-      .executeTakeFirst();
-    requireFound(row, `clientId ${clientId}`);
+    await deleteOwnedRow(database, 'clients', profileId, clientId);
   } catch (error) {
     // Every other foreign key to clients cascades or is set to null.
     throw isForeignKeyViolation(error)

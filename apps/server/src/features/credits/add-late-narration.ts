@@ -1,6 +1,7 @@
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PartnerCredit } from '../../ports/banking-partner.ts';
+import { detectDuplicate } from '../duplicate-questions/queries.ts';
 import {
   lockWalletTransaction,
   updateWalletTransaction,
@@ -29,6 +30,7 @@ export async function addLateNarration(
     // What the user has assigned or classified in the meantime stands.
     if (credit.creditType === 'unassigned' && credit.unallocatedKobo === credit.amountKobo) {
       await matchCredit(dependencies, transaction, { ...credit, ...changes });
+      await detectDuplicate(transaction, credit);
     }
     await publishEvent(transaction, credit.profileId, { type: 'wallet.updated' });
   });

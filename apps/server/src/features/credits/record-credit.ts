@@ -1,9 +1,10 @@
 import { getLagosDate } from '@invoicing/domain/dates';
-
 import type { Transaction } from '../../database/database.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { PartnerCredit } from '../../ports/banking-partner.ts';
+import { detectDuplicate } from '../duplicate-questions/queries.ts';
+import { sendNotificationJob } from '../notifications/send-notification.ts';
 import { recordUnmatchedEvent } from '../unmatched-events/record-unmatched-event.ts';
 import { postLedgerEntry } from '../wallet/post-ledger-entry.ts';
 import { lockWallet, type WalletRow } from '../wallet/queries.ts';
@@ -57,8 +58,14 @@ async function recordNewCredit(
     walletTransactionId: credit.id,
     entryType: 'credit',
     amountKobo: amountKobo - feeKobo,
+    createdAt: credit.createdAt,
   });
   await matchCredit(dependencies, transaction, credit);
+  await detectDuplicate(transaction, credit);
+  await dependencies.jobQueue.enqueueJob(transaction, sendNotificationJob, {
+    profileId,
+    walletTransactionId: credit.id,
+  });
   await publishEvent(transaction, profileId, { type: 'wallet.updated' });
   return true;
 }

@@ -1,10 +1,10 @@
 import type { Allocation } from '@invoicing/contract/credits';
 import { sumAmounts } from '@invoicing/domain/money';
-
 import { ApiError, requireFound } from '../../api-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { detectDuplicate } from '../duplicate-questions/queries.ts';
 import { type InvoiceRow, lockInvoices } from '../invoices/queries.ts';
 import { requireNotReplaced, requireSent } from '../invoices/require-status.ts';
 import { payFromCredit } from '../payments/pay-from-credit.ts';
@@ -81,6 +81,7 @@ export async function replaceAllocations(
       });
     }
     await updateWalletTransaction(transaction, credit, { unallocatedKobo: credit.amountKobo - allocatedKobo });
+    await detectDuplicate(transaction, credit);
     await publishEvent(transaction, profileId, { type: 'wallet.updated' });
   });
 }

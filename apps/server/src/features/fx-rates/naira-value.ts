@@ -2,10 +2,15 @@ import { AMOUNT_TOO_LARGE_MESSAGE, type NairaValue } from '@invoicing/contract/f
 import type { Currency } from '@invoicing/domain/currency';
 import { buildStoredRate, convertToNgn, type ExchangeRate } from '@invoicing/domain/fx';
 import { MAX_AMOUNT_MINOR } from '@invoicing/domain/money';
-
 import { ApiError } from '../../api-error.ts';
 import type { Database } from '../../database/database.ts';
 import { getExchangeRate } from './queries.ts';
+
+export interface DatedAmount {
+  amountMinor: number;
+  currency: Currency;
+  date: string;
+}
 
 export function calculateNairaValue(amountMinor: number, rate: ExchangeRate): NairaValue {
   const amountNgnKobo = convertToNgn(amountMinor, rate);
@@ -19,7 +24,26 @@ export function calculateNairaValue(amountMinor: number, rate: ExchangeRate): Na
 
 export async function getNairaValue(
   database: Database,
-  { amountMinor, currency, date }: { amountMinor: number; currency: Currency; date: string },
+  { amountMinor, currency, date }: DatedAmount,
 ): Promise<NairaValue> {
   return calculateNairaValue(amountMinor, await getExchangeRate(database, currency, date));
+}
+
+/** An edited record keeps its stored rate unless its currency or date changes. */
+export async function getEditedNairaValue(
+  database: Database,
+  record: DatedAmount & NairaValue,
+  changes: Partial<DatedAmount>,
+): Promise<Partial<NairaValue>> {
+  const { amountMinor = record.amountMinor, currency = record.currency, date = record.date } = changes;
+  if (currency !== record.currency || date !== record.date) {
+    return getNairaValue(database, { amountMinor, currency, date });
+  }
+  const storedRate = {
+    ngnPerUsd: record.fxRate,
+    currencyPerUsd: '1',
+    rateDate: record.fxRateDate,
+    isEstimated: record.isRateEstimated,
+  };
+  return amountMinor === record.amountMinor ? {} : calculateNairaValue(amountMinor, storedRate);
 }

@@ -1,6 +1,5 @@
 import type { InvoiceFields } from '@invoicing/contract/invoice-fields';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
-
 import { requireFound } from '../../api-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Invoices } from '../../database/schema.generated.ts';
@@ -27,6 +26,25 @@ export function lockInvoices(transaction: Transaction, profileId: string, invoic
   return selectLockedInvoices(transaction, profileId)
     .where('id', '=', sql<string>`any(${invoiceIds})`)
     .execute();
+}
+
+/** Also locks the invoice that invoiceId corrects, if there is one. */
+export async function lockInvoiceWithOriginal(
+  transaction: Transaction,
+  profileId: string,
+  invoiceId: string,
+): Promise<{ invoice: InvoiceRow; original: InvoiceRow | undefined }> {
+  const originalId = transaction.selectFrom('invoices').select('originalInvoiceId').where('id', '=', invoiceId);
+  const invoices = await selectLockedInvoices(transaction, profileId)
+    .where('id', '=', sql<string>`any(array[${invoiceId}, ${originalId}])`)
+    .execute();
+  return {
+    invoice: requireFound(
+      invoices.find(({ id }) => id === invoiceId),
+      `invoiceId ${invoiceId}`,
+    ),
+    original: invoices.find(({ id }) => id !== invoiceId),
+  };
 }
 
 /** Locks the invoices, neither draft nor void, that the references name directly or through a corrected invoice. */
@@ -81,6 +99,20 @@ export function updateInvoice(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** The invoices that this one replaced earlier also lead to replacementInvoiceId. */
+export async function setReplacement(
+  transaction: Transaction,
+  { profileId, id }: InvoiceRow,
+  replacementInvoiceId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('invoices')
+    .set({ replacementInvoiceId })
+    .where('profileId', '=', profileId)
+    .where((expression) => expression.or({ id, replacementInvoiceId: id }))
+    .execute();
 }
 
 export async function deleteInvoiceRow(transaction: Transaction, { profileId, id }: InvoiceRow): Promise<void> {

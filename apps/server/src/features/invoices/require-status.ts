@@ -1,4 +1,5 @@
-import { ApiError } from '../../api-error.ts';
+import type { InvoiceFields } from '@invoicing/contract/invoice-fields';
+import { ApiError, createValidationError } from '../../api-error.ts';
 import type { InvoiceRow } from './queries.ts';
 
 export function requireNotVoid(invoice: InvoiceRow): void {
@@ -25,5 +26,15 @@ export function requireSent(invoice: InvoiceRow): void {
 export function requireNotReplaced(invoice: InvoiceRow): void {
   if (invoice.replacementInvoiceId !== null) {
     throw new ApiError('record_changed', `invoiceId ${invoice.id} was replaced by ${invoice.replacementInvoiceId}`);
+  }
+}
+
+/** A correction takes over the original's payments, which are one client's and in one currency. */
+export function requireSameClientAndCurrency(invoice: InvoiceRow, fields: InvoiceFields): void {
+  if (fields.clientId !== invoice.clientId) {
+    throw createValidationError({ clientId: 'A correction keeps the same client' });
+  }
+  if (fields.currency !== invoice.currency) {
+    throw createValidationError({ currency: 'A correction keeps the same currency' });
   }
 }

@@ -1,11 +1,11 @@
 import { type InvoiceChanges, invoiceFieldsSchema } from '@invoicing/contract/invoice-fields';
-
 import { ApiError } from '../../api-error.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { parseInput } from '../../http/validation.ts';
 import { buildInvoiceColumns } from './build-invoice-columns.ts';
 import { deleteItems, insertItems, listItems, lockInvoice, updateInvoice } from './queries.ts';
+import { requireSameClientAndCurrency } from './require-status.ts';
 
 export async function updateDraft(
   { database }: Dependencies,
@@ -22,6 +22,10 @@ export async function updateDraft(
     const projectId = (changes.clientId ?? invoice.clientId) === invoice.clientId ? invoice.projectId : null;
     const items = await listItems(transaction, invoice);
     const fields = parseInput(invoiceFieldsSchema, { ...invoice, projectId, items, ...changes });
+
+    if (invoice.originalInvoiceId !== null) {
+      requireSameClientAndCurrency(invoice, fields);
+    }
 
     await updateInvoice(transaction, invoice, await buildInvoiceColumns(transaction, fields));
     await deleteItems(transaction, invoice);

@@ -1,11 +1,12 @@
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AccountState } from '../../ports/banking-partner.ts';
+import { sendNotificationJob } from '../notifications/send-notification.ts';
 import { lockWallet, updateWallet } from '../wallet/queries.ts';
 
 /** Events repeat and arrive in any order, so a rejection changes only a pending wallet. */
 export async function applyAccountState(
-  { database }: Dependencies,
+  { database, jobQueue }: Dependencies,
   profileId: string,
   state: AccountState,
 ): Promise<void> {
@@ -19,6 +20,7 @@ export async function applyAccountState(
     } else {
       return;
     }
+    await jobQueue.enqueueJob(transaction, sendNotificationJob, { profileId, walletTransactionId: null });
     await publishEvent(transaction, profileId, { type: 'wallet.updated' });
   });
 }

@@ -1,9 +1,18 @@
 import { ApiError } from '../../api-error.ts';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { lockInvoice } from '../invoices/queries.ts';
 import { requireNotReplaced } from '../invoices/require-status.ts';
-import { getPayment, markPaymentReversed } from './queries.ts';
+import { getPayment, markPaymentReversed, type PaymentRow } from './queries.ts';
 import { settleInvoice } from './settle-invoice.ts';
+
+/** Locks the payment's invoice. */
+export async function reversePayment(transaction: Transaction, payment: PaymentRow, now: Date): Promise<void> {
+  const invoice = await lockInvoice(transaction, payment.profileId, payment.invoiceId);
+  requireNotReplaced(invoice);
+  await markPaymentReversed(transaction, payment, now);
+  await settleInvoice(transaction, invoice, now);
+}
 
 export async function reverseExternalPayment(
   { database, clock }: Dependencies,
@@ -18,9 +27,6 @@ export async function reverseExternalPayment(
         `paymentId ${paymentId} is reversed by changing its credit's allocations`,
       );
     }
-    const invoice = await lockInvoice(transaction, profileId, payment.invoiceId);
-    requireNotReplaced(invoice);
-    await markPaymentReversed(transaction, payment, clock.now());
-    await settleInvoice(transaction, invoice, clock.now());
+    await reversePayment(transaction, payment, clock.now());
   });
 }

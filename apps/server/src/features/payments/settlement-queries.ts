@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-
 import type { Transaction } from '../../database/database.ts';
 import type { AdjustmentType } from '../../database/schema.generated.ts';
 import type { InvoiceRow } from '../invoices/queries.ts';
@@ -45,4 +44,19 @@ export async function updateSettlement(
     .where('profileId', '=', profileId)
     .where('id', '=', settlement.id)
     .execute();
+}
+
+export async function moveSettlements(
+  transaction: Transaction,
+  { profileId, id }: InvoiceRow,
+  targetInvoiceId: string,
+): Promise<void> {
+  for (const table of ['payments', 'adjustments'] as const) {
+    await transaction
+      .updateTable(table)
+      .set({ invoiceId: targetInvoiceId })
+      .where('profileId', '=', profileId)
+      .where('invoiceId', '=', id)
+      .execute();
+  }
 }

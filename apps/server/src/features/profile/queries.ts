@@ -1,6 +1,5 @@
 import type { Profile } from '@invoicing/contract/profile';
 import { sql, type Updateable } from 'kysely';
-
 import { requireFound } from '../../api-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Profiles, WalletStatus } from '../../database/schema.generated.ts';
@@ -57,4 +56,14 @@ export async function updateProfile(
     .set({ ...changes, id: profileId })
     .where('id', '=', profileId)
     .execute();
+}
+
+export async function findProfileEmail(database: Database, profileId: string): Promise<string | undefined> {
+  const profile = await database.selectFrom('profiles').select('email').where('id', '=', profileId).executeTakeFirst();
+  return profile?.email;
+}
+
+/** Every table that references the profile cascades. */
+export async function deleteProfileRow(transaction: Transaction, profileId: string): Promise<void> {
+  await transaction.deleteFrom('profiles').where('id', '=', profileId).execute();
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@invoicing/contract/pagination';
 import type { NewProject, Project, ProjectChanges, ProjectListQuery } from '@invoicing/contract/projects';
-
 import { requireFound } from '../../api-error.ts';
 import type { Database } from '../../database/database.ts';
+import { deleteOwnedRow } from '../../database/delete-owned-row.ts';
 import { containsText } from '../../database/expressions.ts';
 import { fetchPage, sortByCreation } from '../../database/pagination.ts';
 
@@ -59,11 +59,5 @@ export async function updateProject(
 }
 
 export async function deleteProject(database: Database, profileId: string, projectId: string): Promise<void> {
-  const row = await database
-    .deleteFrom('projects')
-    .where('profileId', '=', profileId)
-    .where('id', '=', projectId)
-    .returning('id')
-    .executeTakeFirst();
-  requireFound(row, `projectId ${projectId}`);
+  await deleteOwnedRow(database, 'projects', profileId, projectId);
 }

@@ -1,17 +1,16 @@
 import { sql } from 'kysely';
-
 import { ApiError } from '../../api-error.ts';
 import type { Database } from '../../database/database.ts';
 import { type Quota, type QuotaName, QUOTAS } from './quotas.ts';
 
-/** Atomically counts one use by `subject`, or throws the quota's error when none is left. */
-export async function consumeQuota(
+/** Atomically counts one use by `subject`. Returns false when none is left. */
+export async function tryConsumeQuota(
   database: Database,
   quotaName: QuotaName,
   subject: string,
   now: Date,
-): Promise<void> {
-  const { limit, windowMs, errorCode, isLockout }: Quota = QUOTAS[quotaName];
+): Promise<boolean> {
+  const { limit, windowMs, isLockout }: Quota = QUOTAS[quotaName];
   const isExpired = sql`quota_usage.resets_at <= ${now}`;
   const startsLockout = sql`${isLockout} and quota_usage.used_count + 1 = ${limit}`;
   const usage = await database
@@ -28,7 +27,17 @@ export async function consumeQuota(
     )
     .returning('usedCount')
     .executeTakeFirst();
-  if (usage === undefined) {
+  return usage !== undefined;
+}
+
+export async function consumeQuota(
+  database: Database,
+  quotaName: QuotaName,
+  subject: string,
+  now: Date,
+): Promise<void> {
+  if (!(await tryConsumeQuota(database, quotaName, subject, now))) {
+    const { limit, windowMs, errorCode } = QUOTAS[quotaName];
     throw new ApiError(errorCode, `The quota "${quotaName}" of ${limit} uses in ${windowMs} ms is exhausted`);
   }
 }

@@ -1,7 +1,6 @@
-import type { Page, PageQuery } from '@invoicing/contract/pagination';
-import type { WalletTransaction } from '@invoicing/contract/wallet';
-import type { Insertable, Selectable, Updateable } from 'kysely';
-
+import type { Page } from '@invoicing/contract/pagination';
+import type { TransactionListQuery, WalletTransaction } from '@invoicing/contract/wallet';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { requireFound } from '../../api-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import { fetchPage, sortByDate } from '../../database/pagination.ts';
@@ -9,7 +8,10 @@ import type { TransactionDirection, WalletTransactions } from '../../database/sc
 
 export type WalletTransactionRow = Selectable<WalletTransactions>;
 
-export function selectWalletTransactions(database: Database, profileId: string) {
+/** Whether the unallocated part of a credit counts as income. */
+export const IS_INCOME_CREDIT = sql<boolean>`credit_type in ('unassigned', 'other_income')`;
+
+function selectWalletTransactions(database: Database, profileId: string) {
   return database
     .selectFrom('walletTransactions')
     .selectAll('walletTransactions')
@@ -26,9 +28,13 @@ export function selectWalletTransactions(database: Database, profileId: string) 
 export function listWalletTransactions(
   database: Database,
   profileId: string,
-  query: PageQuery,
+  query: TransactionListQuery,
 ): Promise<Page<WalletTransaction>> {
-  return fetchPage(selectWalletTransactions(database, profileId), sortByDate('walletTransactions'), query);
+  let transactions = selectWalletTransactions(database, profileId);
+  if (query.creditType) {
+    transactions = transactions.where('creditType', '=', query.creditType).where('unallocatedKobo', '>', sql.lit(0));
+  }
+  return fetchPage(transactions, sortByDate('walletTransactions'), query);
 }
 
 export async function getWalletTransaction(

@@ -1,8 +1,5 @@
 import { randomBytes } from 'node:crypto';
-
 import pg from 'pg';
-
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/invoicing_dev';
 
 export class DatabaseUnreachableError extends Error {}
 

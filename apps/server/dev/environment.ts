@@ -1,5 +1,5 @@
-import { environmentSchema, portSchema } from '../src/environment.ts';
-import { DatabaseUnreachableError, DEFAULT_DATABASE_URL } from './databases.ts';
+import { DEFAULT_DATABASE_URL, environmentSchema, portSchema } from '../src/environment.ts';
+import { DatabaseUnreachableError } from './databases.ts';
 
 const { shape } = environmentSchema;
 

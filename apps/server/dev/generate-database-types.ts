@@ -4,8 +4,9 @@ import path from 'node:path';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { createDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
+import { DEFAULT_DATABASE_URL } from '../src/environment.ts';
 import { createLogger } from '../src/logger.ts';
-import { createTemporaryDatabase, DEFAULT_DATABASE_URL, dropDatabase } from './databases.ts';
+import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 
 const databaseUrl = await createTemporaryDatabase(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
 const database = createDatabase(databaseUrl, createLogger('error'));

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** The local database of `npm run dev`. The production server has no default. */
+export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/invoicing_dev';
+
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);

@@ -5,19 +5,20 @@ import { multiplyAmount } from './money.ts';
 export const ALLOWANCE_YEAR_COUNT = 5;
 
 /**
- * Returns the part of an asset's cost that is an expense of `year`, dated by the purchase or else 1 January.
- * Rounding the running total makes the parts add up to the cost.
+ * Splits an asset's cost into yearly expenses, dated by the purchase and then by each 1 January.
+ * Rounding the running total makes them add up to the cost.
  */
-export function calculateCapitalAllowance(
-  asset: { date: string; amountNgnKobo: number },
-  year: number,
-): { date: string; amountKobo: number } {
-  const elapsedYearCount = year - getDateParts(asset.date).year;
-  const date = elapsedYearCount === 0 ? asset.date : `${year}-01-01`;
-  if (elapsedYearCount < 0 || elapsedYearCount >= ALLOWANCE_YEAR_COUNT) {
-    return { date, amountKobo: 0 };
-  }
-  const previousTotalKobo = multiplyAmount(asset.amountNgnKobo, elapsedYearCount, ALLOWANCE_YEAR_COUNT);
-  const totalKobo = multiplyAmount(asset.amountNgnKobo, elapsedYearCount + 1, ALLOWANCE_YEAR_COUNT);
-  return { date, amountKobo: totalKobo - previousTotalKobo };
+export function listAssetAllowances({
+  date,
+  amountNgnKobo,
+}: {
+  date: string;
+  amountNgnKobo: number;
+}): { date: string; amountKobo: number }[] {
+  return Array.from({ length: ALLOWANCE_YEAR_COUNT }, (_, index) => ({
+    date: index === 0 ? date : `${getDateParts(date).year + index}-01-01`,
+    amountKobo:
+      multiplyAmount(amountNgnKobo, index + 1, ALLOWANCE_YEAR_COUNT) -
+      multiplyAmount(amountNgnKobo, index, ALLOWANCE_YEAR_COUNT),
+  }));
 }

@@ -2,6 +2,15 @@ export const INVOICE_STATUSES = ['draft', 'sent', 'partially_paid', 'paid', 'ove
 
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
+export const STATUS_LABELS: Record<InvoiceStatus, string> = {
+  draft: 'Draft',
+  sent: 'Sent',
+  partially_paid: 'Part paid',
+  paid: 'Paid',
+  overdue: 'Overdue',
+  void: 'Void',
+};
+
 export interface InvoiceSettlement {
   totalMinor: number;
   paidMinor: number;

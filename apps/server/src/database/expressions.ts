@@ -24,3 +24,7 @@ export function isInRange(column: string, { fromDate, toDate }: DateRange): RawB
 export function sumColumn(column: string): RawBuilder<number> {
   return sql`coalesce(sum(${sql.ref(column)}), 0)::bigint`;
 }
+
+export function hasEstimatedRate(): RawBuilder<boolean> {
+  return sql`coalesce(bool_or(is_rate_estimated), false)`;
+}

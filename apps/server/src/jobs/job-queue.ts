@@ -22,7 +22,7 @@ export interface JobQueue {
   ): Promise<void>;
   startWorker<Payload>(job: JobDefinition<Payload>, handleJob: (payload: Payload) => Promise<void>): Promise<void>;
   /** `cronExpression` is in Lagos time. One server process runs each occurrence. */
-  scheduleJob(name: string, cronExpression: string, handleJob: () => Promise<void>): Promise<void>;
+  scheduleJob(name: string, cronExpression: string, handleJob: () => Promise<unknown>): Promise<void>;
   /** Waits for the running jobs. */
   stop(): Promise<void>;
 }
@@ -55,7 +55,7 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
 
   async function startQueue(
     name: string,
-    handleData: (data: unknown) => Promise<void>,
+    handleData: (data: unknown) => Promise<unknown>,
     localConcurrency = 1,
   ): Promise<void> {
     await boss.createQueue(name, QUEUE_OPTIONS);

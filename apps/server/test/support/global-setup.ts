@@ -1,9 +1,9 @@
 import fs from 'node:fs';
-
-import { createTemporaryDatabase, DEFAULT_DATABASE_URL, dropDatabase } from '../../dev/databases.ts';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { exitIfDatabaseUnreachable } from '../../dev/environment.ts';
 import { createDatabase } from '../../src/database/database.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
+import { DEFAULT_DATABASE_URL } from '../../src/environment.ts';
 import { startJobQueue } from '../../src/jobs/job-queue.ts';
 import { createLogger } from '../../src/logger.ts';
 

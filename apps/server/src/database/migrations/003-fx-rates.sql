@@ -6,3 +6,5 @@ create table fx_rates (
   is_imported boolean not null,
   primary key (currency, date)
 );
+
+create index fx_rates_list on fx_rates (date);

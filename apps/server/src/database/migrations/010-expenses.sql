@@ -34,6 +34,7 @@ create table expenses (
 create index expenses_list on expenses (profile_id, date, sequence_number);
 create index expenses_category on expenses (profile_id, category, date, sequence_number);
 create index expenses_source on expenses (profile_id, source, date, sequence_number);
+create index expenses_wallet_fee on expenses (profile_id, date) where is_wallet_fee;
 create index expenses_capital on expenses (profile_id, date) where is_capital_asset;
 create index expenses_unpaid on expenses (profile_id, date, sequence_number) where status <> 'paid';
 create index expenses_vendor on expenses (profile_id, vendor_id, date, sequence_number) where vendor_id is not null;

@@ -1,4 +1,4 @@
--- The automatic reminders that have been enqueued. The primary key lets each go once.
+-- The reminder e-mails that have been enqueued. The primary key allows one a day for an invoice.
 create table reminders (
   profile_id uuid not null,
   invoice_id uuid not null,

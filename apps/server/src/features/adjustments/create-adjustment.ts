@@ -33,8 +33,8 @@ export function createAdjustment(
         `amountMinor ${amountMinor} exceeds balanceDueMinor ${balanceDueMinor}`,
       );
     }
-    const { amountNgnKobo } = await getNairaValue(transaction, { amountMinor, currency: invoice.currency, date });
-    const adjustment = await insertAdjustment(transaction, { ...newAdjustment, profileId, invoiceId, amountNgnKobo });
+    const nairaValue = await getNairaValue(transaction, { amountMinor, currency: invoice.currency, date });
+    const adjustment = await insertAdjustment(transaction, { ...newAdjustment, ...nairaValue, profileId, invoiceId });
     await settleInvoice(transaction, invoice, clock.now());
     return requireFound(adjustment, `adjustmentId ${id}`);
   });

@@ -1,9 +1,18 @@
-import { clientEndpoints } from '@invoicing/contract/clients';
-
+import { type ClientDetail, clientEndpoints } from '@invoicing/contract/clients';
+import type { Database } from '../../database/database.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
+import { getHistory } from '../history/get-history.ts';
 import { deleteClient, getClient, insertClients, listClients, updateClient } from './queries.ts';
+
+async function getClientDetail(database: Database, profileId: string, clientId: string): Promise<ClientDetail> {
+  const [client, history] = await Promise.all([
+    getClient(database, profileId, clientId),
+    getHistory(database, profileId, { clientId }),
+  ]);
+  return { ...client, ...history };
+}
 
 export function registerClientRoutes(server: Server, { database, clock }: Dependencies): void {
   server.route({
@@ -22,7 +31,7 @@ export function registerClientRoutes(server: Server, { database, clock }: Depend
 
   server.route({
     ...clientEndpoints.getClient,
-    handler: ({ session, params }) => getClient(database, session.profileId, params.id),
+    handler: ({ session, params }) => getClientDetail(database, session.profileId, params.id),
   });
 
   server.route({
@@ -30,7 +39,7 @@ export function registerClientRoutes(server: Server, { database, clock }: Depend
     handler: async ({ session: { profileId }, params, body }) => {
       await updateClient(database, profileId, params.id, body);
       await publishEvent(database, profileId, { type: 'client.updated' });
-      return getClient(database, profileId, params.id);
+      return getClientDetail(database, profileId, params.id);
     },
   });
 

@@ -14,6 +14,7 @@ export async function listSuggestions(
   database: Database,
   profileId: string,
   transactions: WalletTransaction[],
+  maxCount = MAX_SUGGESTION_COUNT,
 ): Promise<Map<string, Suggestion[]>> {
   const credits = transactions.filter(
     ({ creditType, unallocatedKobo }) => creditType === 'unassigned' && unallocatedKobo > 0,
@@ -40,7 +41,7 @@ export async function listSuggestions(
     creditsWithSenders.map((credit) => [
       credit.id,
       suggestInvoices(credit, invoices, dollarRates)
-        .slice(0, MAX_SUGGESTION_COUNT)
+        .slice(0, maxCount)
         .map(({ invoice, ...suggestion }) => ({
           ...suggestion,
           invoiceId: invoice.id,

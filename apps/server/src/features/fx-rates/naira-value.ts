@@ -1,5 +1,6 @@
 import { AMOUNT_TOO_LARGE_MESSAGE, type NairaValue } from '@invoicing/contract/fields';
 import type { Currency } from '@invoicing/domain/currency';
+import { multiplyAndDivide } from '@invoicing/domain/decimal';
 import { buildStoredRate, convertToNgn, type ExchangeRate } from '@invoicing/domain/fx';
 import { MAX_AMOUNT_MINOR } from '@invoicing/domain/money';
 import { ApiError } from '../../api-error.ts';
@@ -12,14 +13,17 @@ export interface DatedAmount {
   date: string;
 }
 
+export function exceedsNairaLimit(amountMinor: number, rate: ExchangeRate): boolean {
+  return multiplyAndDivide(amountMinor, rate.ngnPerUsd, rate.currencyPerUsd) > MAX_AMOUNT_MINOR;
+}
+
 export function calculateNairaValue(amountMinor: number, rate: ExchangeRate): NairaValue {
-  const amountNgnKobo = convertToNgn(amountMinor, rate);
-  if (amountNgnKobo > MAX_AMOUNT_MINOR) {
+  if (exceedsNairaLimit(amountMinor, rate)) {
     throw new ApiError('amount_too_large', `amountMinor ${amountMinor} is worth more than ${MAX_AMOUNT_MINOR} kobo`, {
       amountMinor: AMOUNT_TOO_LARGE_MESSAGE,
     });
   }
-  return { amountNgnKobo, ...buildStoredRate(rate) };
+  return { amountNgnKobo: convertToNgn(amountMinor, rate), ...buildStoredRate(rate) };
 }
 
 export async function getNairaValue(

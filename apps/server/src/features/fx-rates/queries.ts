@@ -1,9 +1,11 @@
+import type { RateTable } from '@invoicing/contract/fx-rates';
+import type { Page, PageQuery } from '@invoicing/contract/pagination';
 import type { Currency } from '@invoicing/domain/currency';
 import type { DateRange } from '@invoicing/domain/dates';
 import { type DollarRate, type ExchangeRate, findExchangeRate } from '@invoicing/domain/fx';
 import { sql } from 'kysely';
-
 import type { Database } from '../../database/database.ts';
+import { fetchPage, sortByDate } from '../../database/pagination.ts';
 
 /** Returns what findExchangeRate needs for any date of the range: its rates, and each currency's fallback. */
 export async function listDollarRates(database: Database, { fromDate, toDate }: DateRange): Promise<DollarRate[]> {
@@ -35,4 +37,13 @@ export async function upsertDollarRates(
     from json_to_recordset(${JSON.stringify(rates)}) as rates (currency currency, date date, "ratePerUsd" numeric)
     on conflict (currency, date) do update set rate_per_usd = excluded.rate_per_usd, is_imported = excluded.is_imported
     where excluded.is_imported or not fx_rates.is_imported`.execute(database);
+}
+
+export function listRateTables(database: Database, query: PageQuery): Promise<Page<RateTable>> {
+  const tables = database
+    .selectFrom('fxRates')
+    .select(['date', sql.lit(0).as('sequenceNumber'), sql.lit('USD' as const).as('base')])
+    .select(sql<RateTable['rates']>`json_object_agg(currency, rate_per_usd::text)`.as('rates'))
+    .groupBy('date');
+  return fetchPage(database.selectFrom(tables.as('tables')).selectAll(), sortByDate('tables'), query);
 }

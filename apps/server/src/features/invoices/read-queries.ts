@@ -1,27 +1,27 @@
 import type { InvoiceListQuery } from '@invoicing/contract/invoices';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-
 import type { Database } from '../../database/database.ts';
 import { containsText, formatTimestamp } from '../../database/expressions.ts';
 import { fetchPage, sortByCreation } from '../../database/pagination.ts';
 
+export const IS_OUTSTANDING = sql<SqlBool>`invoices.voided_at is null and invoices.sent_at is not null and invoices.paid_date is null`;
+
 /** The SQL form of getInvoiceStatus, for filtering. */
 export function hasInvoiceStatus(status: NonNullable<InvoiceListQuery['status']>, today: string): RawBuilder<SqlBool> {
-  const isOutstanding = sql<SqlBool>`invoices.voided_at is null and invoices.sent_at is not null and invoices.paid_date is null`;
-  const isNotYetDue = sql`${isOutstanding} and invoices.due_date >= ${today}`;
+  const isNotYetDue = sql`${IS_OUTSTANDING} and invoices.due_date >= ${today}`;
   return {
     void: sql<SqlBool>`invoices.voided_at is not null`,
     draft: sql<SqlBool>`invoices.voided_at is null and invoices.sent_at is null`,
     paid: sql<SqlBool>`invoices.voided_at is null and invoices.paid_date is not null`,
-    outstanding: isOutstanding,
-    overdue: sql<SqlBool>`${isOutstanding} and invoices.due_date < ${today}`,
+    outstanding: IS_OUTSTANDING,
+    overdue: sql<SqlBool>`${IS_OUTSTANDING} and invoices.due_date < ${today}`,
     partially_paid: sql<SqlBool>`${isNotYetDue} and invoices.paid_minor + invoices.adjusted_minor > 0`,
     sent: sql<SqlBool>`${isNotYetDue} and invoices.paid_minor + invoices.adjusted_minor = 0`,
   }[status];
 }
 
-function selectInvoices(database: Database, profileId: string) {
+export function selectInvoices(database: Database, profileId: string) {
   return database
     .selectFrom('invoices')
     .innerJoin('clients', 'clients.id', 'invoices.clientId')

@@ -63,7 +63,10 @@ export async function findProfileEmail(database: Database, profileId: string): P
   return profile?.email;
 }
 
-/** Every table that references the profile cascades. */
+/** The records that reference clients, projects or vendors go first. The other tables cascade from the profile. */
 export async function deleteProfileRow(transaction: Transaction, profileId: string): Promise<void> {
+  for (const table of ['expenses', 'incomes', 'invoices', 'recurringInvoices'] as const) {
+    await transaction.deleteFrom(table).where('profileId', '=', profileId).execute();
+  }
   await transaction.deleteFrom('profiles').where('id', '=', profileId).execute();
 }

@@ -51,3 +51,11 @@ export const anonymousApiClient = createApiClient();
 export function buildErrorResponse(status, code, fields) {
   return { status, body: { error: { code, ...(fields && { fields }) } } };
 }
+
+export function repeatConcurrently(count, sendRequest) {
+  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
+}
+
+export async function listItems(profile, url) {
+  return (await profile.get(url)).items;
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
+import { anonymousApiClient } from './api-client.ts';
 import { createClient } from './clients.ts';
 
 /** `subtotalMinor` is shorthand for one item of that price. */
@@ -26,4 +26,8 @@ export async function createSentInvoice(profile, overrides) {
 
 export function getInvoice(profile, invoice) {
   return profile.get(`/invoices/${invoice.id}`);
+}
+
+export function getPublicPage(invoice) {
+  return anonymousApiClient.sendRequest('GET', `/public/invoice/${invoice.publicToken}`);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { TODAY } from './fake-clock.ts';
 import { bankingPartner } from './test-server.ts';
 
@@ -25,4 +24,19 @@ export async function sendCredit(profile, credit) {
 /** Sends a credit that carries the invoice's payment reference. */
 export function payByCredit(profile, invoice, amountKobo = invoice.totalMinor) {
   return sendCredit(profile, { amountKobo, reference: invoice.paymentReference });
+}
+
+export function buildAdjustment(overrides) {
+  return { id: randomUUID(), adjustmentType: 'withholding_tax', amountMinor: 5_000_00, date: TODAY, ...overrides };
+}
+
+export function createAdjustment(profile, invoice, overrides) {
+  return profile.post(`/invoices/${invoice.id}/adjustments`, buildAdjustment(overrides));
+}
+
+/** Each of `allocations` is [invoice, amountKobo]. */
+export function allocateCredit(profile, credit, ...allocations) {
+  return profile.put(`/wallet/transactions/${credit.id}/allocations`, {
+    allocations: allocations.map(([invoice, amountKobo]) => ({ invoiceId: invoice.id, amountKobo })),
+  });
 }

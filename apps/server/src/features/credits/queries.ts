@@ -1,6 +1,7 @@
 import { calculateBalanceDue } from '@invoicing/domain/invoice-status';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { IS_OUTSTANDING, selectInvoices } from '../invoices/read-queries.ts';
 
 /** Bounds the cost of suggestions for a profile with very many unpaid invoices. */
 const MAX_CANDIDATE_COUNT = 500;

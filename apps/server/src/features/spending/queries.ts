@@ -7,7 +7,7 @@ import type { Database } from '../../database/database.ts';
 import { hasEstimatedRate, isInRange, selectName, sumColumn } from '../../database/expressions.ts';
 
 const GROUPINGS = {
-  category: { column: 'category', name: sql<null>`null` },
+  category: { column: 'category', name: sql<string | null>`null` },
   vendor: { column: 'vendorId', name: selectName('vendors', 'vendorId') },
   client: { column: 'clientId', name: selectName('clients', 'clientId') },
   project: { column: 'projectId', name: selectName('projects', 'projectId') },

@@ -2,6 +2,8 @@ import { readEnvironmentOrExit } from '../src/environment.ts';
 import { createLogger } from '../src/logger.ts';
 import { waitForShutdownSignal } from '../src/shutdown.ts';
 import { createDatabaseIfMissing } from './databases.ts';
+import { DEMO_EMAIL, DEMO_PIN } from './demo/demo-records.ts';
+import { seedDemoAccount } from './demo/seed-demo-account.ts';
 import { devEnvironmentSchema, exitIfDatabaseUnreachable } from './environment.ts';
 import { findLanAddress } from './network-addresses.ts';
 import { startDevServer } from './start-dev-server.ts';
@@ -21,9 +23,12 @@ const devServer = await startDevServer({
   consolePort: environment.DEV_CONSOLE_PORT,
 });
 
+await seedDemoAccount(devServer.dependencies);
+
 console.log(`
 API          http://localhost:${environment.PORT} (from a phone: ${publicBaseUrl})
 Dev console  ${devServer.consoleUrl} (sign-in codes, e-mails, the fake bank)
+  Demo account ${DEMO_EMAIL} (transfer PIN ${DEMO_PIN})
 `);
 
 await waitForShutdownSignal();

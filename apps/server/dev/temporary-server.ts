@@ -4,11 +4,11 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-
 import { readEnvironmentOrExit } from '../src/environment.ts';
 import { createLogger } from '../src/logger.ts';
 import { waitForShutdownSignal } from '../src/shutdown.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
+import { seedDemoAccount } from './demo/seed-demo-account.ts';
 import { devEnvironmentSchema, exitIfDatabaseUnreachable } from './environment.ts';
 import { findFreePort } from './network-addresses.ts';
 import { startDevServer } from './start-dev-server.ts';
@@ -31,6 +31,9 @@ try {
     port,
     consolePort: 0,
   });
+  if (process.argv.includes('--demo')) {
+    await seedDemoAccount(devServer.dependencies);
+  }
   console.log(JSON.stringify({ apiUrl, consoleUrl: devServer.consoleUrl, databaseUrl }));
 
   await shutdownSignal;

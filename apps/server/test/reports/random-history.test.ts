@@ -142,7 +142,7 @@ test('over random histories, every report equals the sum of its records', { time
         sumField(await listItems(profile, `/tax/2026/records?group=${group}`), 'amountKobo');
       const vatCollectedKobo = await sumGroup('vat');
       const expected = { incomeKobo: receivedKobo - vatCollectedKobo, expensesKobo };
-      const { months } = await profile.get('/dashboard');
+      const months = (await profile.get('/dashboard')).months.filter(({ year }) => year === 2026);
 
       expect((await profile.get(`/clients/${client.id}`)).totals).toEqual(totals);
       expect(await profile.get('/tax/2026')).toMatchObject({ ...expected, vatCollectedKobo });

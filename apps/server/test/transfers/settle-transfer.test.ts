@@ -85,7 +85,8 @@ test.each(EVENT_SEQUENCES)('the events %s, %s, %s, each delivered twice, refund 
     await repeatConcurrently(2, () => bankingPartner.settleTransfer(id, status));
   }
 
-  expect(await getBalanceKobo(profile)).toBe(statuses.every((status) => status === 'success') ? 29_925_00 : 50_000_00);
+  const isPaid = statuses[0] === 'success' && !statuses.includes('reversed');
+  expect(await getBalanceKobo(profile)).toBe(isPaid ? 29_925_00 : 50_000_00);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import type { Profile } from '@invoicing/contract/profile';
 import type { TaxEstimate } from '@invoicing/contract/tax';
 import { getLagosDate, getPeriodRange } from '@invoicing/domain/dates';
@@ -68,8 +68,8 @@ async function writeEntries(archive: ZipArchive, entries: AsyncIterable<ArchiveE
   });
   for await (const { name, content } of entries) {
     const written = once(archive, 'entry', { signal: disconnection.signal });
-    // PDF and JPEG files are already compressed.
-    archive.append(content, { name, store: typeof content !== 'string' });
+    // The archiver applies backpressure to a stream, but not to a buffer.
+    archive.append(Readable.from(content), { name });
     await written;
   }
   await archive.finalize();

@@ -28,7 +28,7 @@ await seedDemoAccount(devServer.dependencies);
 console.log(`
 API          http://localhost:${environment.PORT} (from a phone: ${publicBaseUrl})
 Dev console  ${devServer.consoleUrl} (sign-in codes, e-mails, the fake bank)
-  Demo account ${DEMO_EMAIL} (transfer PIN ${DEMO_PIN})
+Demo account ${DEMO_EMAIL} (transfer PIN ${DEMO_PIN})
 `);
 
 await waitForShutdownSignal();

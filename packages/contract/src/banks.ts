@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { defineEndpoints } from './endpoint.ts';
 import { createPageSchema } from './pagination.ts';
 
@@ -11,7 +10,7 @@ export const bankAccountInputSchema = z.object({
   bankCode: z.string('Choose a bank').regex(/^[\w-]{1,20}$/, 'Choose a bank'),
   accountNumber: z
     .string('Enter the 10-digit account number')
-    .trim()
+    .overwrite((text) => text.replace(/[\s-]/g, ''))
     .regex(/^\d{10}$/, 'Enter the 10-digit account number'),
 });
 

@@ -6,11 +6,14 @@ import { creditTypeSchema, walletTransactionSchema } from './wallet.ts';
 
 const MAX_ALLOCATION_COUNT = 50;
 
-const allocationSchema = z.object({ invoiceId: createIdSchema('Choose an invoice'), amountKobo: positiveAmountSchema });
+export const allocationSchema = z.object({
+  invoiceId: createIdSchema('Choose an invoice'),
+  amountKobo: positiveAmountSchema,
+});
 
 export type Allocation = z.infer<typeof allocationSchema>;
 
-export const allocationsSchema = z.object({
+const allocationsSchema = z.object({
   allocations: z
     .array(allocationSchema)
     .max(MAX_ALLOCATION_COUNT, `Choose at most ${MAX_ALLOCATION_COUNT} invoices`)

@@ -31,7 +31,7 @@ export const ERROR_STATUS_CODES = {
   invoice_not_deletable: 409,
   invoice_has_payments: 409,
   payment_not_external: 409,
-  payment_reversed: 409,
+
   adjustment_exceeds_balance: 409,
   kyc_already_submitted: 409,
   transfer_pin_not_set: 409,

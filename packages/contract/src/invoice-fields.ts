@@ -19,7 +19,7 @@ const PRICING_ISSUES: Record<PricingError, { field: string; message: string }> =
   total_not_positive: { field: 'items', message: 'The total must be above zero' },
 };
 
-export const invoiceItemFieldsSchema = z.object({
+const invoiceItemFieldsSchema = z.object({
   description: createTextSchema(MAX_NOTE_LENGTH).min(1, 'Describe the work'),
   quantity: z
     .string('Enter a quantity')
@@ -45,6 +45,10 @@ const baseFieldsSchema = z.object({
   vatRate: vatRateSchema,
   notes: noteSchema,
 });
+
+export const invoicePricingSchema = baseFieldsSchema
+  .pick({ discountMinor: true, vatRate: true })
+  .extend({ items: z.array(invoiceItemFieldsSchema.omit({ description: true })) });
 
 /** The server merges these changes into the draft and validates the result with invoiceFieldsSchema. */
 export const invoiceChangesSchema = baseFieldsSchema.partial();

@@ -1,18 +1,17 @@
+import { MAX_IMAGE_DIMENSION_PX, TARGET_IMAGE_SIZE_BYTES } from '@invoicing/contract/receipt-images';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import type { Images, LocalImage } from '../ports/images';
 
-const MAX_DIMENSION_PX = 2000;
-const TARGET_SIZE_BYTES = 1_000_000;
 const INITIAL_JPEG_QUALITY = 0.8;
 const FALLBACK_JPEG_QUALITIES = [0.6, 0.4, 0.2];
 
 async function saveAsJpeg(image: ImageRef): Promise<LocalImage> {
   let jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: INITIAL_JPEG_QUALITY });
   for (const quality of FALLBACK_JPEG_QUALITIES) {
-    if (new File(jpeg.uri).size <= TARGET_SIZE_BYTES) {
+    if (new File(jpeg.uri).size <= TARGET_IMAGE_SIZE_BYTES) {
       break;
     }
     jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
@@ -44,7 +43,7 @@ export const nativeImages: Images = {
       // The picker may report a size of 0. The decoded image has the real size, with the EXIF orientation applied.
       const original = await context.renderAsync();
       nativeObjects.push(original);
-      const scale = Math.min(1, MAX_DIMENSION_PX / Math.max(original.width, original.height));
+      const scale = Math.min(1, MAX_IMAGE_DIMENSION_PX / Math.max(original.width, original.height));
       const size = { width: Math.round(original.width * scale), height: Math.round(original.height * scale) };
       const resized = await context.resize(size).renderAsync();
       nativeObjects.push(resized);

@@ -3,13 +3,14 @@ import { getFailure } from './api-error';
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 
-const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
+export const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   validation_failed: "Some of the details aren't right. Check them and try again.",
   amount_too_large: 'This amount is too large.',
   allocations_exceed_credit: "You can't assign more than the amount that came in.",
   unsupported_image: "This file isn't a JPEG or PNG photo. Choose another photo.",
   unreadable_file: "We couldn't read this file. Choose a CSV or Excel (.xlsx) file.",
 
+  unsupported_encoding: 'We couldn\'t read this file. In your spreadsheet, save it as Excel (.xlsx) or "CSV UTF-8".',
   unauthenticated: 'You were signed out. Sign in again to continue.',
   invalid_sign_in_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   invalid_signature: GENERIC_MESSAGE,
@@ -32,7 +33,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   invoice_not_deletable: 'Only drafts and voided invoices can be deleted.',
   invoice_has_payments: "This invoice has payments, so it can't be deleted.",
   payment_not_external: 'This money came into your wallet. Reassign it from the Wallet tab.',
-  payment_reversed: 'This payment has been undone.',
+
   adjustment_exceeds_balance: 'That is more than the client still owes.',
   kyc_already_submitted: 'We already have your details. See the Wallet tab for the result.',
   transfer_pin_not_set: "You don't have a transfer PIN yet. Open your wallet to set one.",
@@ -45,6 +46,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   wallet_expense_immutable: "This expense was paid from your wallet, so its amount can't be changed.",
   expense_not_in_review: 'This expense has already been reviewed.',
   too_many_images: 'An expense can have up to 5 receipt photos.',
+  recurrence_ended: 'This recurring invoice has ended. Start a new one instead.',
   record_changed: 'This changed while you were working on it. Check it and try again.',
 
   payload_too_large: 'This is too large to send.',

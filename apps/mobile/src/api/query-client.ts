@@ -8,7 +8,7 @@ import { buildPath, type RequestInput } from './endpoint-input';
 const STALE_TIME_MS = 5 * 60_000;
 const MAX_RETRY_COUNT = 2;
 
-const recordSchema = z.object({ id: z.string() });
+const recordSchema = z.object({ id: z.string().optional(), year: z.int().optional() });
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -33,7 +33,7 @@ export function getQueryKey(endpoint: Endpoint, input: RequestInput): QueryKey {
   return [endpoint.url, buildPath(endpoint, input)];
 }
 
-/** Stores `record` as the result of `endpoint`, whose only parameter, if any, is the record's id. */
+/** Stores `record` as the result of `endpoint`, whose only parameter, if any, is the record's id or year. */
 export function cacheRecord(queryClient: QueryClient, endpoint: Endpoint, record: unknown): void {
   queryClient.setQueryData(getQueryKey(endpoint, { params: recordSchema.safeParse(record).data }), record);
 }

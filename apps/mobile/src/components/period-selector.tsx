@@ -1,9 +1,10 @@
-import { getDateParts, getLagosDate, type Period } from '@invoicing/domain/dates';
+import { getDateParts, type Period } from '@invoicing/domain/dates';
 import { getMonthName } from '@invoicing/domain/format-date';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import { Chip } from './filter-chips';
+import { getToday } from './format-day';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Sheet } from './sheet/sheet';
@@ -14,7 +15,7 @@ const MIN_YEAR = 2000;
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export function getCurrentMonth(): Required<Period> {
-  const { year, month } = getDateParts(getLagosDate(new Date()));
+  const { year, month } = getDateParts(getToday());
   return { year, month };
 }
 

@@ -1,16 +1,19 @@
 import type { NewClient } from '@invoicing/contract/clients';
+import type { NewExpense } from '@invoicing/contract/expenses';
 import type { NewInvoice } from '@invoicing/contract/invoice-fields';
 
 /** The names of the records that a queued record refers to, for showing it without the server. */
-interface ReferenceNames {
+export interface ReferenceNames {
   clientName?: string | null;
-  projectName?: string | null;
+
   vendorName?: string | null;
 }
 
 /** A record to create. Its `body.id` makes the request idempotent, so it can be repeated until a response arrives. */
 export type RecordWrite =
-  { type: 'client'; body: NewClient } | { type: 'invoice'; body: NewInvoice; names: ReferenceNames };
+  | { type: 'client'; body: NewClient }
+  | { type: 'invoice'; body: NewInvoice; names: ReferenceNames }
+  | { type: 'expense'; body: NewExpense; names: ReferenceNames };
 
 /** The file of an image is the durable copy that `getImageFileName` names. */
 export type OutboxWrite =

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { sumAmounts } from '@invoicing/domain/money';
 import { parseAmount } from '@invoicing/domain/parse-amount';
 import { unzipSync } from 'fflate';
@@ -96,7 +97,7 @@ test('the export reads images no faster than they are downloaded', async () => {
   async function readFile() {
     bufferedBytes += imageSizeBytes;
     maxBufferedBytes = Math.max(maxBufferedBytes, bufferedBytes);
-    return Buffer.alloc(imageSizeBytes);
+    return randomBytes(imageSizeBytes);
   }
 
   for await (const chunk of await exportYear({ ...dependencies, fileStorage: { readFile } }, profile.id, 2027)) {

@@ -1,6 +1,8 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CloseButton } from '../../components/screen/close-button';
+import { usePushNotifications } from '../../features/notifications/use-push-notifications';
+import { useTransferRecovery } from '../../features/transfers/use-transfer-recovery';
 import { useColors } from '../../theme/use-colors';
 
 // A screen that a link or a notification opens has the tabs under it.
@@ -18,6 +20,8 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 
 export default function SignedInLayout(): ReactElement {
   const colors = useColors();
+  usePushNotifications();
+  useTransferRecovery();
   return (
     <Stack
       screenOptions={({ route }) => ({

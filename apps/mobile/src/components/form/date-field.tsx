@@ -1,9 +1,9 @@
-import { getLagosDate } from '@invoicing/domain/dates';
 import { formatShortDate } from '@invoicing/domain/format-date';
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { useDependencies } from '../../dependencies';
-import { getFieldText, type FieldProps } from './field';
+import { getToday } from '../format-day';
+import { type FieldProps, getFieldText } from './field';
 import { PickerInput, type PickerOptions } from './picker-input';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output>, PickerOptions {
@@ -35,7 +35,7 @@ export function DateField<Values extends FieldValues, Output>({
       renderPicker={(closePicker) => (
         <DatePicker
           title={pickerProps.label}
-          value={date === '' ? (minimumDate ?? getLagosDate(new Date())) : date}
+          value={date === '' ? (minimumDate ?? getToday()) : date}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={(selectedDate) => {

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { formatChoosePrompt } from '../format-text';
 import { getLoadedItems, type PaginatedQuery } from '../pagination';
 import { RecordSheet, type RecordSource } from '../sheet/record-sheet';
-import { getFieldText, type FieldProps } from './field';
+import { type FieldProps, getFieldText } from './field';
 import { PickerInput, type PickerOptions } from './picker-input';
 
 /** The props of a feature's own picker, such as ClientField. */
@@ -46,7 +47,7 @@ export function RecordField<Values extends FieldValues, Output, Item extends { i
 
   return (
     <PickerInput
-      placeholder={`Choose a ${source.recordName}`}
+      placeholder={formatChoosePrompt(source.recordName)}
       {...pickerProps}
       valueText={selectedId === '' ? undefined : itemLabel}
       errorMessage={fieldState.error?.message}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import type { Option } from '../option';
 import { OptionSheet } from '../sheet/option-sheet';
 import type { FieldProps } from './field';
@@ -9,6 +9,8 @@ interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProp
   options: readonly Option<unknown>[];
   /** Makes the sheet searchable. */
   searchPlaceholder?: string;
+  /** Called after the user chooses another option. */
+  onSelect?: () => void;
 }
 
 /** Chooses one of `options`, which are all in memory. Paginated records use RecordField. */
@@ -17,6 +19,7 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   options,
   searchPlaceholder,
+  onSelect,
   ...pickerProps
 }: SelectFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -34,7 +37,12 @@ export function SelectField<Values extends FieldValues, Output>({
           options={options}
           value={field.value}
           searchPlaceholder={searchPlaceholder}
-          onChange={field.onChange}
+          onChange={(value) => {
+            if (value !== field.value) {
+              field.onChange(value);
+              onSelect?.();
+            }
+          }}
           onClose={closePicker}
         />
       )}

@@ -1,11 +1,12 @@
 import { getLagosDate, getLagosTime } from '@invoicing/domain/dates';
 import { formatShortDate } from '@invoicing/domain/format-date';
 import { notifyManager, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../offline/use-is-online';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { useColors } from '../../theme/use-colors';
+import { getToday } from '../format-day';
 import { Icon } from '../icon';
 import { Text } from '../text';
 
@@ -25,7 +26,7 @@ function useDataUpdatedAtMs(): number | null {
 
 function formatUpdateTime(updatedAt: Date): string {
   const updatedDate = getLagosDate(updatedAt);
-  const today = getLagosDate(new Date());
+  const today = getToday();
   return updatedDate === today ? getLagosTime(updatedAt) : formatShortDate(updatedDate, today);
 }
 

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useIsOnline } from '../../offline/use-is-online';
 import { Button } from '../button';
+import { formatChoosePrompt } from '../format-text';
 import { filterOptions, type Option } from '../option';
 import { getLoadedItems, type PaginatedQuery } from '../pagination';
 import { SearchField } from '../search-field';
@@ -73,7 +74,7 @@ export function RecordSheet<Item extends { id: string }>({
     );
   }
   return (
-    <Sheet title={`Choose a ${recordName}`} isFullHeight onClose={closeSheet}>
+    <Sheet title={formatChoosePrompt(recordName)} isFullHeight onClose={closeSheet}>
       <OptionList
         header={
           <>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { HistoryTotals } from '../../components/history-totals';
 import { QueryBoundary } from '../../components/query-boundary';
 import { DetailScreen } from '../../components/screen/detail-screen';
 import { Sections } from '../../components/screen/sections';
@@ -28,6 +29,7 @@ export function ClientDetailScreen({ clientId, children }: ClientDetailScreenPro
               title={client.name}
               badge={client.isArchived ? { label: 'Archived', tone: 'neutral' } : undefined}
             />
+            <HistoryTotals {...client} />
             <ClientContact client={client} />
           </>
         )}

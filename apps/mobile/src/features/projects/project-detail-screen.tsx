@@ -1,6 +1,7 @@
-import type { Project } from '@invoicing/contract/projects';
+import type { ProjectDetail } from '@invoicing/contract/projects';
 import type { ReactElement, ReactNode } from 'react';
 import { ListCard } from '../../components/card';
+import { HistoryTotals } from '../../components/history-totals';
 import { ListRow } from '../../components/list-row';
 import { QueryBoundary } from '../../components/query-boundary';
 import { DetailScreen } from '../../components/screen/detail-screen';
@@ -30,11 +31,12 @@ export function ProjectDetailScreen({ projectId, children }: ProjectDetailScreen
   );
 }
 
-function ProjectOverview({ project }: { project: Project }): ReactElement {
+function ProjectOverview({ project }: { project: ProjectDetail }): ReactElement {
   const linkTo = useLinkTo();
   return (
     <>
       <Summary avatar={{ icon: 'briefcase-outline' }} title={project.name} badge={PROJECT_BADGES[project.status]} />
+      <HistoryTotals {...project} />
       <ListCard>
         <ListRow
           avatar={{ name: project.clientName }}

@@ -1,5 +1,5 @@
-import { walletEndpoints } from '@invoicing/contract/wallet';
-import { useApiList, useApiQuery, type ApiList, type ApiQuery } from '../../api/hooks';
+import { type TransactionListQuery, walletEndpoints } from '@invoicing/contract/wallet';
+import { type ApiList, type ApiQuery, useApiList, useApiQuery } from '../../api/hooks';
 
 const { getWallet, listTransactions } = walletEndpoints;
 
@@ -7,6 +7,8 @@ export function useWallet(): ApiQuery<typeof getWallet> {
   return useApiQuery(getWallet, {});
 }
 
-export function useWalletTransactions(): ApiList<typeof listTransactions> {
-  return useApiList(listTransactions, {});
+export function useWalletTransactions(
+  query: Pick<TransactionListQuery, 'creditType'> = {},
+): ApiList<typeof listTransactions> {
+  return useApiList(listTransactions, { query });
 }

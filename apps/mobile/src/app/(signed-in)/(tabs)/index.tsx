@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function IndexRoute(): ReactElement {
-  return <Redirect href="/more" />;
-}
+export { DashboardScreen as default } from '../../../features/dashboard/dashboard-screen';

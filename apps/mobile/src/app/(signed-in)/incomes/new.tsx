@@ -1,0 +1,1 @@
+export { NewIncomeScreen as default } from '../../../features/incomes/new-income-screen';

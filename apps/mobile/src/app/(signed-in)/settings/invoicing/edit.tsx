@@ -1,0 +1,1 @@
+export { InvoiceDefaultsScreen as default } from '../../../../features/settings/invoice-defaults-screen';

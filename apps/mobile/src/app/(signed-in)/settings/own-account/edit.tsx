@@ -1,0 +1,1 @@
+export { OwnAccountScreen as default } from '../../../../features/settings/own-account-screen';

@@ -1,0 +1,1 @@
+export { PaymentInstructionsScreen as default } from '../../../../features/settings/payment-instructions-screen';

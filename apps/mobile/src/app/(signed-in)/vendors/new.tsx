@@ -1,0 +1,1 @@
+export { NewVendorScreen as default } from '../../../features/vendors/vendor-editor-screen';

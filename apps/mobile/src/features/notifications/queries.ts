@@ -1,0 +1,24 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDependencies } from '../../dependencies';
+import type { NotificationPermission } from '../../ports/notifications';
+
+const PERMISSION_QUERY_KEY = ['notification-permission'];
+
+/** The user can change the permission in the system settings, so it is read again on each return to the app. */
+export function useNotificationPermission(): NotificationPermission | undefined {
+  const { notifications } = useDependencies();
+  return useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: notifications.getPermission,
+    staleTime: 0,
+    networkMode: 'always',
+  }).data;
+}
+
+export function useRequestNotificationPermission(): () => Promise<void> {
+  const { notifications } = useDependencies();
+  const queryClient = useQueryClient();
+  return async () => {
+    queryClient.setQueryData(PERMISSION_QUERY_KEY, await notifications.requestPermission());
+  };
+}

@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     projects: [
+      { test: { name: 'preview', include: ['apps/mobile/test/scripts/*.test.ts'] } },
       { test: { name: 'packages', include: ['packages/*/test/**/*.test.ts'] } },
       {
         test: {

@@ -17,7 +17,7 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['<rootDir>/test/browser/'],
+    testPathIgnorePatterns: ['<rootDir>/test/scripts/'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

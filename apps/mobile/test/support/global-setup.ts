@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { startTemporaryServer } from './temporary-server';
+import { startTemporaryServer } from '../../../server/test/support/start-temporary-server';
 
 export default async function startServer() {
-  const server = await startTemporaryServer(path.join(__dirname, '../../../server/dev/temporary-server.ts'));
+  const server = await startTemporaryServer(path.join(__dirname, '../../../server'));
   process.env.TEST_API_URL = server.apiUrl;
   process.env.TEST_CONSOLE_URL = server.consoleUrl;
   process.env.TEST_DATABASE_URL = server.databaseUrl;

@@ -1,4 +1,7 @@
+import { notificationEndpoints } from '@invoicing/contract/notifications';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useApiClient } from '../../api/use-api-client';
 import { useDependencies } from '../../dependencies';
 import type { NotificationPermission } from '../../ports/notifications';
 
@@ -21,4 +24,12 @@ export function useRequestNotificationPermission(): () => Promise<void> {
   return async () => {
     queryClient.setQueryData(PERMISSION_QUERY_KEY, await notifications.requestPermission());
   };
+}
+
+export function useRegisterPushToken(): (pushToken: string) => Promise<void> {
+  const apiClient = useApiClient();
+  return useCallback(
+    (pushToken) => apiClient.request(notificationEndpoints.registerPushToken, { body: { pushToken } }),
+    [apiClient],
+  );
 }

@@ -1,18 +1,16 @@
-import { notificationEndpoints } from '@invoicing/contract/notifications';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { useApiClient } from '../../api/use-api-client';
 import { useDependencies } from '../../dependencies';
 import { useIsOnline } from '../../offline/use-is-online';
-import { useNotificationPermission } from './queries';
+import { useNotificationPermission, useRegisterPushToken } from './queries';
 
 const notificationDataSchema = z.object({ path: z.string().regex(/^\/(wallet|(credits|transfers)\/[\w-]+)$/) });
 
 /** Registers this session's push token once the user allows notifications, and opens the record of a tapped one. */
 export function usePushNotifications(): void {
   const { notifications } = useDependencies();
-  const apiClient = useApiClient();
+  const registerPushToken = useRegisterPushToken();
   const isOnline = useIsOnline();
   const permission = useNotificationPermission();
 
@@ -20,11 +18,11 @@ export function usePushNotifications(): void {
     if (isOnline && permission === 'granted') {
       notifications
         .getPushToken()
-        .then((pushToken) => apiClient.request(notificationEndpoints.registerPushToken, { body: { pushToken } }))
+        .then(registerPushToken)
         // The app works without push, and tries again at the next start or reconnection.
         .catch(() => undefined);
     }
-  }, [apiClient, isOnline, notifications, permission]);
+  }, [isOnline, notifications, permission, registerPushToken]);
 
   useEffect(
     () =>

@@ -1,3 +1,12 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import configuredRules from '../data/tax-bands.json' with { type: 'json' };
+import { listAssetAllowances } from '../src/capital-allowance.ts';
+import { sumAmounts } from '../src/money.ts';
+import { calculateTax, EMPTY_TAX_INPUTS } from '../src/tax.ts';
+import { findTaxRules } from '../src/tax-rules.ts';
+import { findWithholdingRate } from '../src/withholding-tax.ts';
+
 const NO_FIGURES = { ...EMPTY_TAX_INPUTS, incomeKobo: 0, expensesKobo: 0, withholdingTaxKobo: 0 };
 
 test.each([
@@ -58,11 +67,3 @@ test.each([
     expected,
   );
 });
-import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
-import configuredRules from '../data/tax-bands.json' with { type: 'json' };
-import { listAssetAllowances } from '../src/capital-allowance.ts';
-import { sumAmounts } from '../src/money.ts';
-import { calculateTax, EMPTY_TAX_INPUTS } from '../src/tax.ts';
-import { findTaxRules } from '../src/tax-rules.ts';
-import { findWithholdingRate } from '../src/withholding-tax.ts';

@@ -1,12 +1,12 @@
 import type { Endpoint } from '@invoicing/contract/endpoint';
-import { errorResponseSchema, type ErrorCode } from '@invoicing/contract/errors';
+import { type ErrorCode, errorResponseSchema } from '@invoicing/contract/errors';
 import type { z } from 'zod';
 import { parseJson } from '../parse-json';
 import { ApiError } from './api-error';
 
 export type EndpointResult<E extends Endpoint> = E['schema'] extends { response: { 200: infer Schema } }
   ? z.output<Schema>
-  : undefined;
+  : unknown;
 
 interface HttpResponse {
   status: number;

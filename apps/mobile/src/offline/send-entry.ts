@@ -45,8 +45,8 @@ async function sendRecord(
 ): Promise<void> {
   const { create, update, cacheAs } = RECORD_ENDPOINTS[entry.type];
   const input = { params: { id: entry.id }, body: entry.body };
-  const createdRecord: unknown = await apiClient.request(create, input);
-  const record: unknown = entry.isEdited ? await apiClient.request(update, input) : createdRecord;
+  const createdRecord = await apiClient.request(create, input);
+  const record = entry.isEdited ? await apiClient.request(update, input) : createdRecord;
   if (cacheAs) {
     cacheRecord(queryClient, cacheAs, record);
   }

@@ -34,3 +34,7 @@ export async function getSignInCode(address: string): Promise<string> {
   const emails = await listEmails(address);
   return emails.find(({ subject }) => subject.includes('sign-in code')).subject.match(/\d{6}/)[0];
 }
+
+export async function getBalanceKobo(profile: { token: string }) {
+  return (await callApi(profile, 'GET', '/wallet')).balanceKobo;
+}

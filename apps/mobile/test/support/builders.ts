@@ -1,5 +1,5 @@
-import { addDays, getLagosDate } from '@invoicing/domain/dates';
 import { randomInt, randomUUID } from 'node:crypto';
+import { addDays, getLagosDate } from '@invoicing/domain/dates';
 import { callApi, callDevConsole, getSignInCode } from './api.ts';
 
 export const TRANSFER_PIN = '482915';
@@ -101,4 +101,45 @@ export async function createDraftInvoice(
 export async function createSentInvoice(profile: TestProfile, fields = {}) {
   const { id } = await createDraftInvoice(profile, fields);
   return callApi(profile, 'POST', `/invoices/${id}/send`, { channel: 'link' });
+}
+
+export function createExpense(profile: TestProfile, fields = {}) {
+  return callApi(profile, 'POST', '/expenses', {
+    id: randomUUID(),
+    amountMinor: 20_000_00,
+    currency: 'NGN',
+    date: getDate(),
+    category: 'software',
+    ...fields,
+  });
+}
+
+export function createIncome(profile: TestProfile, fields = {}) {
+  return callApi(profile, 'POST', '/incomes', {
+    id: randomUUID(),
+    amountMinor: 100_000_00,
+    currency: 'NGN',
+    date: getDate(),
+    ...fields,
+  });
+}
+
+export function recordPayment(profile: TestProfile, invoice: { id: string }, amountMinor: number) {
+  return callApi(profile, 'POST', `/invoices/${invoice.id}/payments`, {
+    id: randomUUID(),
+    amountMinor,
+    receivedDate: getDate(),
+  });
+}
+
+/** A transfer to an account number that ends in 0001 fails, and to one that ends in 0002 stays pending. */
+export async function createProfileWithVendor(accountNumber = '0123456789') {
+  const profile = await createProfileWithWallet({ balanceKobo: 50_000_00 });
+  const vendor = await callApi(profile, 'POST', '/vendors', {
+    id: randomUUID(),
+    name: 'Prime Prints',
+    bankCode: '058',
+    accountNumber,
+  });
+  return { ...profile, vendorId: vendor.id };
 }

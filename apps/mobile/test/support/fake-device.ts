@@ -8,6 +8,7 @@ import { createFakeImages } from './fakes/fake-images';
 import { createFakeNetwork } from './fakes/fake-network';
 import { createFakeNotifications } from './fakes/fake-notifications';
 import { createFakeStorage } from './fakes/fake-storage';
+import { recordTap } from './tap-counter';
 
 function createFakeAppState() {
   const listeners = new Set<(isInForeground: boolean) => void>();
@@ -30,6 +31,7 @@ function createFakeDeviceAuthentication() {
     result: 'authenticated' as DeviceAuthenticationResult,
     promptMessages: [] as string[],
     async authenticateUser(promptMessage: string) {
+      recordTap();
       deviceAuthentication.promptMessages.push(promptMessage);
       return deviceAuthentication.result;
     },

@@ -1,4 +1,24 @@
 // Every authenticated route of the OpenAPI document must appear in one of the tables below.
+import { randomUUID } from 'node:crypto';
+import { unzipSync } from 'fflate';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { anonymousApiClient, buildErrorResponse, listItems } from '../support/api-client.ts';
+import { createClient, createProject } from '../support/clients.ts';
+import { buildExpense, buildImage, buildUpload, createExpense, uploadImage } from '../support/expenses.ts';
+import { buildIncome, createIncome } from '../support/incomes.ts';
+import { buildInvoice, createDraft, createSentInvoice } from '../support/invoices.ts';
+import { waitForJobs } from '../support/jobs.ts';
+import {
+  buildAdjustment,
+  buildExternalPayment,
+  createAdjustment,
+  recordExternalPayment,
+  sendCredit,
+} from '../support/payments.ts';
+import { createProfileWithWallet } from '../support/profiles.ts';
+import { database } from '../support/test-server.ts';
+import { buildTransfer, buildTransferExpense, buildVendor, createVendor, sendTransfer } from '../support/transfers.ts';
 
 const SECRET_TEXT = 'Confidential';
 const SECRET_AMOUNT = 7_654_321;
@@ -221,23 +241,3 @@ test.each(COLLECTION_URLS)('collection %# shows nothing of another profile', asy
   const text = Buffer.isBuffer(body) ? Buffer.concat(Object.values(unzipSync(body))).toString() : JSON.stringify(body);
   expect(text).not.toMatch(new RegExp([SECRET_TEXT, SECRET_AMOUNT, other.session].join('|'), 'i'));
 });
-import { randomUUID } from 'node:crypto';
-import { unzipSync } from 'fflate';
-import { sql } from 'kysely';
-import { expect, test } from 'vitest';
-import { anonymousApiClient, buildErrorResponse, listItems } from '../support/api-client.ts';
-import { createClient, createProject } from '../support/clients.ts';
-import { buildExpense, buildImage, buildUpload, createExpense, uploadImage } from '../support/expenses.ts';
-import { buildIncome, createIncome } from '../support/incomes.ts';
-import { buildInvoice, createDraft, createSentInvoice } from '../support/invoices.ts';
-import { waitForJobs } from '../support/jobs.ts';
-import {
-  buildAdjustment,
-  buildExternalPayment,
-  createAdjustment,
-  recordExternalPayment,
-  sendCredit,
-} from '../support/payments.ts';
-import { createProfileWithWallet } from '../support/profiles.ts';
-import { database } from '../support/test-server.ts';
-import { buildTransfer, buildTransferExpense, buildVendor, createVendor, sendTransfer } from '../support/transfers.ts';

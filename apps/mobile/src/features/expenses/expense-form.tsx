@@ -1,3 +1,17 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ExpenseFields, expenseFieldsSchema } from '@invoicing/contract/expenses';
+import { transferAmountSchema } from '@invoicing/contract/transfers';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { AmountField } from '../../components/form/amount-field';
+import { CurrencyAmountFields } from '../../components/form/currency-amount-fields';
+import { DateField } from '../../components/form/date-field';
+import { TextField } from '../../components/form/text-field';
+import { getToday } from '../../components/format-day';
+import { VendorField } from '../vendors/vendor-field';
+import { CategoryFields, DEFAULT_CLASSIFICATION, LinkFields } from './classification-fields';
+
 const expenseFormSchema = expenseFieldsSchema.extend({ shouldPayNow: z.boolean() }).superRefine((values, context) => {
   if (!values.shouldPayNow) {
     return;
@@ -70,16 +84,3 @@ export function ExpenseFormFields({ form, isAmountFixed = false, children }: Exp
     </FormProvider>
   );
 }
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ExpenseFields, expenseFieldsSchema } from '@invoicing/contract/expenses';
-import { transferAmountSchema } from '@invoicing/contract/transfers';
-import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { AmountField } from '../../components/form/amount-field';
-import { CurrencyAmountFields } from '../../components/form/currency-amount-fields';
-import { DateField } from '../../components/form/date-field';
-import { TextField } from '../../components/form/text-field';
-import { getToday } from '../../components/format-day';
-import { VendorField } from '../vendors/vendor-field';
-import { CategoryFields, DEFAULT_CLASSIFICATION, LinkFields } from './classification-fields';

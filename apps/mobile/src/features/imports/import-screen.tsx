@@ -61,7 +61,7 @@ export function ImportScreen(): ReactElement {
   const { noun, columns } = RECORD_TYPES[recordType];
   const { data: result, variables: request } = importMutation;
 
-  if (result && request?.dryRun === false) {
+  if (result && !request.dryRun) {
     return (
       <DetailScreen
         title="Import"
@@ -88,7 +88,7 @@ export function ImportScreen(): ReactElement {
       pickMutation.mutate(MIME_TYPES);
     },
   };
-  const canImport = result !== undefined && request !== undefined && result.importedCount > 0;
+  const canImport = result !== undefined && result.importedCount > 0;
   return (
     <DetailScreen
       title="Import"
@@ -119,7 +119,7 @@ export function ImportScreen(): ReactElement {
           importMutation.reset();
         }}
       />
-      {result && request ? (
+      {result ? (
         <ImportPreview fileName={request.file.name} result={result} />
       ) : (
         <>

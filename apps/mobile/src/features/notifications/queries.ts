@@ -26,7 +26,7 @@ export function useRequestNotificationPermission(): () => Promise<void> {
   };
 }
 
-export function useRegisterPushToken(): (pushToken: string) => Promise<void> {
+export function useRegisterPushToken(): (pushToken: string) => Promise<unknown> {
   const apiClient = useApiClient();
   return useCallback(
     (pushToken) => apiClient.request(notificationEndpoints.registerPushToken, { body: { pushToken } }),

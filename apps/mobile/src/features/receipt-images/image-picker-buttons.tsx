@@ -1,3 +1,15 @@
+import { MAX_IMAGE_COUNT } from '@invoicing/contract/receipt-images';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/button';
+import { Columns } from '../../components/columns';
+import { Footnote } from '../../components/footnote';
+import type { IconName } from '../../components/icon';
+import { ErrorNotice, Notice } from '../../components/notice';
+import { useDependencies } from '../../dependencies';
+import type { NewImage } from '../../offline/outbox';
+import type { ImageSource } from '../../ports/images';
+
 const PICK_MUTATION_KEY = ['pick-images'];
 
 const DENIED_MESSAGES: Record<ImageSource, string> = {
@@ -77,14 +89,3 @@ export function ImagePickerButtons({ maxCount, onPick }: ImagePickerButtonsProps
 export function useIsPickingImages(): boolean {
   return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
 }
-import { MAX_IMAGE_COUNT } from '@invoicing/contract/receipt-images';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { Button } from '../../components/button';
-import { Columns } from '../../components/columns';
-import { Footnote } from '../../components/footnote';
-import type { IconName } from '../../components/icon';
-import { ErrorNotice, Notice } from '../../components/notice';
-import { useDependencies } from '../../dependencies';
-import type { NewImage } from '../../offline/outbox';
-import type { ImageSource } from '../../ports/images';

@@ -1,3 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { BankAccount } from '@invoicing/contract/banks';
+import { newTransferSchema } from '@invoicing/contract/transfers';
+import type { Vendor } from '@invoicing/contract/vendors';
+import { formatMoney } from '@invoicing/domain/format-money';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { ListCard } from '../../components/card';
+import { AmountField } from '../../components/form/amount-field';
+import { FormScreen } from '../../components/form/form-screen';
+import { SwitchField } from '../../components/form/switch-field';
+import { TextField } from '../../components/form/text-field';
+import { useRecordId } from '../../components/form/use-record-id';
+import { formatBankAccount } from '../../components/format-account-number';
+import { ListRow } from '../../components/list-row';
+import { BankAccountFields } from '../banks/bank-account-fields';
+import {
+  CategoryFields,
+  classificationSchema,
+  DEFAULT_CLASSIFICATION,
+  LinkFields,
+} from '../expenses/classification-fields';
+import { ConfirmTransferScreen, type TransferDraft } from '../transfers/confirm-transfer-screen';
+import { useWallet } from '../wallet/queries';
+
 export type Recipient =
   { type: 'vendor'; account: Vendor } | { type: 'own'; account: BankAccount } | { type: 'other'; account?: undefined };
 
@@ -75,28 +101,3 @@ export function TransferEditor({ recipient }: { recipient: Recipient }): ReactEl
     </FormScreen>
   );
 }
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { BankAccount } from '@invoicing/contract/banks';
-import { newTransferSchema } from '@invoicing/contract/transfers';
-import type { Vendor } from '@invoicing/contract/vendors';
-import { formatMoney } from '@invoicing/domain/format-money';
-import { type ReactElement, useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { ListCard } from '../../components/card';
-import { AmountField } from '../../components/form/amount-field';
-import { FormScreen } from '../../components/form/form-screen';
-import { SwitchField } from '../../components/form/switch-field';
-import { TextField } from '../../components/form/text-field';
-import { useRecordId } from '../../components/form/use-record-id';
-import { formatBankAccount } from '../../components/format-account-number';
-import { ListRow } from '../../components/list-row';
-import { BankAccountFields } from '../banks/bank-account-fields';
-import {
-  CategoryFields,
-  classificationSchema,
-  DEFAULT_CLASSIFICATION,
-  LinkFields,
-} from '../expenses/classification-fields';
-import { ConfirmTransferScreen, type TransferDraft } from '../transfers/confirm-transfer-screen';
-import { useWallet } from '../wallet/queries';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { ImageSource, LocalImage } from '../../../src/ports/images';
+import { recordTap } from '../tap-counter';
 
 const JPEG_CONTENT = readFileSync(path.join(__dirname, 'receipt.jpg'));
 
@@ -23,7 +24,10 @@ export function createFakeImages(writeCacheFile: (fileName: string, content: Buf
     },
 
     requestPermission: async () => images.permission,
-    pickImages: async (_source: ImageSource, maxCount: number) => imagesToPick.splice(0, maxCount),
+    async pickImages(_source: ImageSource, maxCount: number) {
+      recordTap();
+      return imagesToPick.splice(0, maxCount);
+    },
     async resizeImage(image: LocalImage) {
       if (undecodableUris.has(image.uri)) {
         throw new Error(`uri ${image.uri} cannot be decoded`);

@@ -1,3 +1,11 @@
+import type { PaymentSummary } from '@invoicing/contract/history';
+import type { Page, PageQuery } from '@invoicing/contract/pagination';
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/database.ts';
+import { hasEstimatedRate, sumColumn } from '../../database/expressions.ts';
+import { fetchPage, sortByDate } from '../../database/pagination.ts';
+
 export type HistoryOwner = { clientId: string } | { projectId: string };
 
 const BILLED_MINOR = sql<number>`case when voided_at is null then total_minor else least(paid_minor, total_minor) end`;
@@ -68,10 +76,3 @@ export function listClientPayments(
     .where('reversedAt', 'is', null);
   return fetchPage(database.selectFrom(payments.as('payments')).selectAll(), sortByDate('payments'), query);
 }
-import type { PaymentSummary } from '@invoicing/contract/history';
-import type { Page, PageQuery } from '@invoicing/contract/pagination';
-import { sql } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { Database } from '../../database/database.ts';
-import { hasEstimatedRate, sumColumn } from '../../database/expressions.ts';
-import { fetchPage, sortByDate } from '../../database/pagination.ts';

@@ -13,6 +13,9 @@ import {
   browserNotifications,
   browserSharing,
 } from './fakes/browser-system';
+import { prioritizeBorderLonghands } from './prioritize-border-longhands';
+
+prioritizeBorderLonghands();
 
 registerApp({
   apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, window.location.host),

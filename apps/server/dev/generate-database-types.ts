@@ -1,7 +1,7 @@
 // Entry point of `npm run db:types`: rewrites schema.generated.ts from the migrations.
 
 import path from 'node:path';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { generate, getDialect } from 'kysely-codegen';
 import { createDatabase } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { DEFAULT_DATABASE_URL } from '../src/environment.ts';
@@ -14,7 +14,7 @@ try {
   await migrateDatabase(database);
   await generate({
     db: database.withoutPlugins(),
-    dialect: new PostgresDialect(),
+    dialect: getDialect('postgres'),
     outFile: path.join(import.meta.dirname, '../src/database/schema.generated.ts'),
     camelCase: true,
     // These mirror the type parsers of createDatabase.

@@ -1,13 +1,14 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../api/error-messages';
-import { TONE_COLORS, type Tone } from '../theme/colors';
+import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/use-colors';
 import { useHasLargeText } from '../theme/use-has-large-text';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { joinLabelParts, Touchable } from './touchable';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -26,6 +27,8 @@ interface NoticeProps {
   shouldAnnounce?: boolean;
   /** One button with a short label, beside the text. */
   action?: ButtonProps;
+  /** Makes the text a button that opens the record. */
+  onPress?: () => void;
   /** Content under the text, such as Columns of two buttons. */
   children?: ReactNode;
 }
@@ -37,6 +40,7 @@ export function Notice({
   icon = TONE_ICONS[tone],
   shouldAnnounce,
   action,
+  onPress,
   children,
 }: NoticeProps): ReactElement {
   const colors = useColors();
@@ -49,16 +53,32 @@ export function Notice({
     }
   }, [message, shouldAnnounce]);
 
+  const text = (
+    <>
+      {title !== undefined && (
+        <Text variant="bodyStrong" numberOfLines={hasLargeText ? undefined : 3}>
+          {title}
+        </Text>
+      )}
+      <Text variant="caption" color={title === undefined ? 'text' : 'textMuted'}>
+        {message}
+      </Text>
+    </>
+  );
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.row}>
         <Icon name={icon} color={foreground} />
-        <View accessible role={shouldAnnounce ? 'alert' : undefined} style={styles.text}>
-          {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
-          <Text variant="caption" color={title === undefined ? 'text' : 'textMuted'}>
-            {message}
-          </Text>
-        </View>
+        {onPress ? (
+          <Touchable accessibilityLabel={joinLabelParts(title, message)} onPress={onPress} style={styles.text}>
+            {text}
+          </Touchable>
+        ) : (
+          <View accessible role={shouldAnnounce ? 'alert' : undefined} style={styles.text}>
+            {text}
+          </View>
+        )}
         {action && !hasLargeText && <Button {...action} />}
       </View>
       {action && hasLargeText && <Button {...action} />}

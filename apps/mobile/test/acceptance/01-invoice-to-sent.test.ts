@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createEmailAddress } from '../support/builders';
 import { enterItem, enterNewClient } from '../support/flows';
 import { renderApp } from '../support/render-app';

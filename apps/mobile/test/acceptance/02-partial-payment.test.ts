@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { createProfileWithWallet, createSentInvoice, sendCredit } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { findByText, pressButton } from '../support/user';

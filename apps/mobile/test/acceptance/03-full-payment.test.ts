@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createProfileWithWallet, createSentInvoice, sendCredit } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { findByText } from '../support/user';

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createProfile, createSentInvoice, getDate } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { findByRole, openTab } from '../support/user';

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createExpense, createProfile, createSentInvoice, recordPayment } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { findByLabel, findByRole, pressButton } from '../support/user';

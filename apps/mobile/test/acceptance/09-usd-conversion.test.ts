@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { expect, test } from 'vitest';
 import { createProfile } from '../support/builders';
 import { enterItem, enterNewClient } from '../support/flows';
 import { renderApp } from '../support/render-app';

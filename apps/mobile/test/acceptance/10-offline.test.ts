@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createProfile, createProfileWithWallet } from '../support/builders';
 import { saveExpense, startExpense } from '../support/flows';
 import { renderApp } from '../support/render-app';

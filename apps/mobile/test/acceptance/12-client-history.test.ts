@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createClient, createExpense, createProfile, createSentInvoice, recordPayment } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { findByLabel, pressButton } from '../support/user';

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { listItems } from '../support/api';
 import { createExpense, createProfile, createProfileWithVendor } from '../support/builders';
 import { attachPhoto, enterBankAccount, payVendor, saveExpense, startExpense } from '../support/flows';

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { listItems } from '../support/api';
 import { createProfile } from '../support/builders';
 import { renderApp } from '../support/render-app';

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createDraftInvoice, createProfile, createSentInvoice, recordPayment } from '../support/builders';
 import { enterItem } from '../support/flows';
 import { renderApp } from '../support/render-app';

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { createQueryClient } from '../../src/api/query-client';
 import { persistQueryCache, QUERY_CACHE_KEY } from '../../src/offline/persist-query-cache';
 import { listItems } from '../support/api';

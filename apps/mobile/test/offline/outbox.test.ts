@@ -1,6 +1,5 @@
 import { DAY_MS } from '@invoicing/domain/dates';
 import { screen } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { callApi, listItems } from '../support/api';
 import { createClient, createProfile, createProfileWithWallet } from '../support/builders';
 import type { FakeDevice } from '../support/fake-device';
@@ -170,7 +169,7 @@ test('the outbox outlives a 401 until the same profile signs in', async () => {
   await signIn(profile.email);
   await waitForEmptyOutbox(device);
 
-  expect(await listItems(profile, '/expenses')).toHaveLength(1);
+  expect(await listItems(await createProfile(profile.email), '/expenses')).toHaveLength(1);
 });
 
 async function signOutWithQueuedExpense() {

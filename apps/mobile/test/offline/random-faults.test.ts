@@ -1,5 +1,4 @@
 import { hash, randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
 import type { Outbox } from '../../src/offline/outbox';
 import { openSession } from '../../src/session/open-session';
 import { listItems } from '../support/api';

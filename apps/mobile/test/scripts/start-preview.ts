@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { launchChromium } from '../../../server/test/support/chromium.ts';
-import { startTemporaryServer } from '../../../server/test/support/start-temporary-server.ts';
+import { startTemporaryServer } from '../../../server/dev/start-temporary-server.ts';
 
 const PREVIEW_URL = 'http://localhost:8082';
 

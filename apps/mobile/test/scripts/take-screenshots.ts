@@ -10,22 +10,18 @@ const VIEWPORTS = [
 ];
 const LAYOUT_DELAY_MS = 150;
 
-async function saveScreenshots(page, accountName, screenName) {
-  for (const viewport of VIEWPORTS) {
-    for (const colorScheme of ['light', 'dark']) {
-      await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${accountName}-${viewport.width}-${colorScheme}/${screenName}.png` });
-    }
-  }
-}
-
 async function visitScreens(page, accountName, screens) {
-  for (const { name, url, prepareScreen } of screens) {
-    await page.goto(url, { waitUntil: 'networkidle' });
-    await prepareScreen?.(page);
-    await saveScreenshots(page, accountName, name);
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    for (const { name, url, prepareScreen } of screens) {
+      await page.goto(url, { waitUntil: 'networkidle' });
+      await prepareScreen?.(page);
+      for (const viewport of VIEWPORTS) {
+        await page.setViewportSize(viewport);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.screenshot({ path: `screenshots/${accountName}-${viewport.width}-${colorScheme}/${name}.png` });
+      }
+    }
   }
 }
 
@@ -50,10 +46,14 @@ async function captureEmptyAccount(preview) {
   await page.route(`${preview.apiUrl}/**`, (route) =>
     route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
   );
-  await page.goto('/settings/sessions');
-  await saveScreenshots(page, 'empty', 'state-loading');
-  await page.getByText("We couldn't load this").waitFor();
-  await saveScreenshots(page, 'empty', 'state-error');
+  await visitScreens(page, 'empty', [
+    { name: 'state-loading', url: '/settings/sessions' },
+    {
+      name: 'state-error',
+      url: '/settings/sessions',
+      prepareScreen: () => page.getByText('Try again', { exact: true }).waitFor(),
+    },
+  ]);
   await page.route(`${preview.apiUrl}/**`, (route) => route.abort());
   await visitScreens(page, 'empty', [{ name: 'state-offline', url: '/' }]);
 }

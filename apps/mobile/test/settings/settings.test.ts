@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { callApi } from '../support/api';
 import { createProfile, createProfileWithWallet, getDate, submitKyc, TRANSFER_PIN } from '../support/builders';
 import { renderApp, restartApp } from '../support/render-app';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { startTemporaryServer } from '../../../server/test/support/start-temporary-server';
+import { startTemporaryServer } from '../../../server/dev/start-temporary-server';
 
 export default async function startServer() {
   const server = await startTemporaryServer(path.join(__dirname, '../../../server'));

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { expect } from 'vitest';
 import type { FakeDevice } from './fake-device';
 
 function listValues(device: FakeDevice, keyPart: string) {

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { listItems } from '../support/api';
 import { createIncome, createProfileWithWallet, createSentInvoice, sendCredit } from '../support/builders';
 import { renderApp } from '../support/render-app';

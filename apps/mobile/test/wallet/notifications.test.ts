@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { listItems } from '../support/api';
 import { createProfileWithWallet } from '../support/builders';
 import { createFakeDevice } from '../support/fake-device';

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { createEmailAddress, createProfile, submitKyc, TRANSFER_PIN } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { signIn } from '../support/sign-in';

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { expect, test } from 'vitest';
 import { callDevConsole, getBalanceKobo, listItems } from '../support/api';
 import { createProfile, createProfileWithVendor, TRANSFER_PIN } from '../support/builders';
 import type { FakeDevice } from '../support/fake-device';

@@ -1,6 +1,5 @@
 import { Expo } from 'expo-server-sdk';
 import { expect, test } from 'vitest';
-
 import { createExpoPushSender } from '../../src/adapters/expo-push-sender.ts';
 import { createLogger } from '../../src/logger.ts';
 

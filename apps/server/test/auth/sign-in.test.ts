@@ -1,8 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@invoicing/domain/dates';
 import { expect, test } from 'vitest';
 import { deleteExpiredCredentials } from '../../src/features/auth/delete-expired-credentials.ts';
-import { anonymousApiClient, buildErrorResponse, repeatConcurrently } from '../support/api-client.ts';
+import { anonymousApiClient } from '../support/api-client.ts';
 import { subscribeToEvents } from '../support/events.ts';
+import { buildErrorResponse, repeatConcurrently } from '../support/http-client.ts';
 import { createProfile, generateEmail, requestSignInCode } from '../support/profiles.ts';
 import { clock, database, dependencies, mailer, serverUrl } from '../support/test-server.ts';
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@invoicing/domain/dates';
 import { expect, test } from 'vitest';
-import { buildErrorResponse, listItems, repeatConcurrently } from '../support/api-client.ts';
+import { buildErrorResponse, listItems, repeatConcurrently } from '../support/http-client.ts';
 import {
   buildKycRequest,
   createProfileWithWallet,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { repeatConcurrently } from '../support/api-client.ts';
 import { TODAY } from '../support/fake-clock.ts';
 import { importRates } from '../support/fx-rates.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { getIncomeKobo } from '../support/incomes.ts';
 import { createSentInvoice, getInvoice } from '../support/invoices.ts';
 import { allocateCredit, payByCredit, sendCredit } from '../support/payments.ts';

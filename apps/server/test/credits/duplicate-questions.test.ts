@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { repeatConcurrently } from '../support/api-client.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { createIncome, getIncomeKobo } from '../support/incomes.ts';
 import { createSentInvoice, getInvoice } from '../support/invoices.ts';
 import { payByCredit, recordExternalPayment, sendCredit } from '../support/payments.ts';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { repeatConcurrently } from '../support/api-client.ts';
 import { createClient } from '../support/clients.ts';
 import { subscribeToEvents } from '../support/events.ts';
 import { importRates } from '../support/fx-rates.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { getIncomeKobo } from '../support/incomes.ts';
 import { createDraft, createSentInvoice, getInvoice } from '../support/invoices.ts';
 import { waitForJobs } from '../support/jobs.ts';

@@ -1,9 +1,9 @@
 import { MAX_AMOUNT_MINOR } from '@invoicing/domain/money';
 import { expect, test } from 'vitest';
-import { listItems } from '../support/api-client.ts';
 import { createClient, createProject } from '../support/clients.ts';
 import { createExpense } from '../support/expenses.ts';
 import { importRates } from '../support/fx-rates.ts';
+import { listItems } from '../support/http-client.ts';
 import { createProfile } from '../support/profiles.ts';
 import { createVendor } from '../support/transfers.ts';
 

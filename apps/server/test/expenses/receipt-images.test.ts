@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { buildErrorResponse, repeatConcurrently } from '../support/api-client.ts';
 import { buildImage, createExpense, uploadImage } from '../support/expenses.ts';
+import { buildErrorResponse, repeatConcurrently } from '../support/http-client.ts';
 import { listStoredFiles } from '../support/media.ts';
 import { createProfile } from '../support/profiles.ts';
 

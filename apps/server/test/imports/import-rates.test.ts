@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { importRateFile } from '../../src/features/fx-rates/import-rate-file.ts';
 import { loadBundledRates } from '../../src/features/fx-rates/load-bundled-rates.ts';
-import { listItems } from '../support/api-client.ts';
+import { listItems } from '../support/http-client.ts';
 import { createProfile } from '../support/profiles.ts';
 import { database } from '../support/test-server.ts';
 import { buildWorkbook } from '../support/workbook.ts';

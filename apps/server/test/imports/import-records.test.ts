@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { listItems } from '../support/api-client.ts';
 import { buildUpload } from '../support/expenses.ts';
+import { listItems } from '../support/http-client.ts';
 import { createProfile } from '../support/profiles.ts';
 import { buildWorkbook } from '../support/workbook.ts';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { repeatConcurrently } from '../support/api-client.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { createDraft, createSentInvoice, getInvoice, getPublicPage } from '../support/invoices.ts';
 import { createAdjustment, payByCredit } from '../support/payments.ts';
 import { createProfileWithWallet } from '../support/profiles.ts';

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
-
-import { buildErrorResponse } from '../support/api-client.ts';
 import { createClient, createProject } from '../support/clients.ts';
+import { buildErrorResponse } from '../support/http-client.ts';
 import { buildInvoice, createDraft } from '../support/invoices.ts';
 import { createProfile } from '../support/profiles.ts';
 

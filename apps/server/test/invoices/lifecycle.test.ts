@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { buildErrorResponse, listItems } from '../support/api-client.ts';
 import { createClient } from '../support/clients.ts';
+import { buildErrorResponse, listItems } from '../support/http-client.ts';
 import { getIncomeKobo } from '../support/incomes.ts';
 import { createDraft, createSentInvoice, getPublicPage } from '../support/invoices.ts';
 import { recordExternalPayment } from '../support/payments.ts';

@@ -1,8 +1,8 @@
 import { INVOICE_STATUSES } from '@invoicing/domain/invoice-status';
 import { expect, test } from 'vitest';
-import { buildErrorResponse, listItems, repeatConcurrently } from '../support/api-client.ts';
 import { createClient } from '../support/clients.ts';
 import { TODAY } from '../support/fake-clock.ts';
+import { buildErrorResponse, listItems, repeatConcurrently } from '../support/http-client.ts';
 import { createDraft, createSentInvoice } from '../support/invoices.ts';
 import { recordExternalPayment } from '../support/payments.ts';
 import { createProfile } from '../support/profiles.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { enqueueDueOccurrences } from '../../src/features/recurring-invoices/issue-occurrence.ts';
-import { listItems, repeatConcurrently } from '../support/api-client.ts';
+import { listItems, repeatConcurrently } from '../support/http-client.ts';
 import { createSentInvoice } from '../support/invoices.ts';
 import { waitForJobs } from '../support/jobs.ts';
 import { createProfile, createSession } from '../support/profiles.ts';

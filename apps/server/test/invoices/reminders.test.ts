@@ -1,7 +1,7 @@
 import { addDays } from '@invoicing/domain/dates';
 import { expect, test } from 'vitest';
 import { enqueueDueReminders } from '../../src/features/reminders/enqueue-due-reminders.ts';
-import { repeatConcurrently } from '../support/api-client.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { createSentInvoice } from '../support/invoices.ts';
 import { waitForJobs } from '../support/jobs.ts';
 import { payByCredit, sendCredit } from '../support/payments.ts';

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import { describe, expect, test } from 'vitest';
-
 import { createFakeBankingPartner } from '../../dev/fake-bank/fake-banking-partner.ts';
 import { INVALID_BVN } from './simulator/account-routes.ts';
-import { START_TIME, buildOpenAccountRequest, buildTransferRequest, startPaystack } from './start-paystack.ts';
+import { buildOpenAccountRequest, buildTransferRequest, START_TIME, startPaystack } from './start-paystack.ts';
 
 // A harness gives a BankingPartner and the events that happen at the partner. Each credit is ₦100,000 with a ₦300 fee.
 

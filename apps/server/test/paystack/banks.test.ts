@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { PartnerUnavailableError } from '../../src/ports/banking-partner.ts';
 import { startPaystack } from './start-paystack.ts';
 

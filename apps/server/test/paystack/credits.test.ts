@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-
 import { openFundedAccount, startPaystack } from './start-paystack.ts';
 
 const RANGE = { from: new Date('2027-03-10'), to: new Date('2027-03-11') };

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-
 import pino from 'pino';
 import { onTestFinished } from 'vitest';
-
 import { createPaystackBankingPartner } from '../../src/adapters/paystack/paystack-banking-partner.ts';
 import { startPaystackSimulator } from './simulator/paystack-simulator.ts';
-import { SECRET_KEY, SIGNING_SECRET, buildSignatureHeaders } from './simulator/signature.ts';
+import { buildSignatureHeaders, SECRET_KEY, SIGNING_SECRET } from './simulator/signature.ts';
 
 export const START_TIME = new Date('2027-03-10T09:00:00Z');
 

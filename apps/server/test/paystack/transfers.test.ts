@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
-
 import { PartnerUnavailableError } from '../../src/ports/banking-partner.ts';
 import { FAULTS } from './simulator/faults.ts';
 import { buildTransferRequest, openFundedAccount, startPaystack } from './start-paystack.ts';

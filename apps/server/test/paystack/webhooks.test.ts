@@ -1,7 +1,6 @@
 import { addSeconds } from 'date-fns';
 import { describe, expect, test } from 'vitest';
-
-import { SIGNING_SECRET, buildLegacySignatureHeaders, buildSignatureHeaders } from './simulator/signature.ts';
+import { buildLegacySignatureHeaders, buildSignatureHeaders, SIGNING_SECRET } from './simulator/signature.ts';
 import { START_TIME, startPaystack } from './start-paystack.ts';
 
 const RAW_BODY = '{ "event": "subscription.create", "data": {} }';

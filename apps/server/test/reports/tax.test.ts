@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { repeatConcurrently } from '../support/api-client.ts';
 import { createClient } from '../support/clients.ts';
 import { createExpense } from '../support/expenses.ts';
 import { importRates } from '../support/fx-rates.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { createIncome, getIncomeKobo } from '../support/incomes.ts';
 import { createDraft, createSentInvoice } from '../support/invoices.ts';
 import { recordExternalPayment, sendCredit } from '../support/payments.ts';

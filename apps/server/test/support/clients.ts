@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { generateEmail } from './profiles.ts';
 
 export function createClient(profile, overrides) {

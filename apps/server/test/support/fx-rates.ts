@@ -1,5 +1,4 @@
 import { onTestFinished } from 'vitest';
-
 import { loadBundledRates } from '../../src/features/fx-rates/load-bundled-rates.ts';
 import { upsertDollarRates } from '../../src/features/fx-rates/queries.ts';
 import { TODAY } from './fake-clock.ts';

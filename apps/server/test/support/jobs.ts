@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { vi } from 'vitest';
-
 import { bankingPartner, database } from './test-server.ts';
 
 async function isQueueIdle() {

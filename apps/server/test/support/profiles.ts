@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { anonymousApiClient, createApiClient } from './api-client.ts';
 import { bankingPartner, mailer } from './test-server.ts';
 

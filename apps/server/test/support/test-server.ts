@@ -4,9 +4,7 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-
 import { afterAll, afterEach, inject } from 'vitest';
-
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createFakeBankingPartner } from '../../dev/fake-bank/fake-banking-partner.ts';
 import { createFakePushSender } from '../../dev/fake-push-sender.ts';

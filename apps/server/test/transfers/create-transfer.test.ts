@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { setWalletStatus } from '../../src/features/wallet/set-wallet-status.ts';
-import { buildErrorResponse, listItems, repeatConcurrently } from '../support/api-client.ts';
 import { createExpense } from '../support/expenses.ts';
+import { buildErrorResponse, listItems, repeatConcurrently } from '../support/http-client.ts';
 import { waitForJobs } from '../support/jobs.ts';
 import { readPdfText } from '../support/pdf.ts';
 import { createProfile, createProfileWithWallet, getBalanceKobo } from '../support/profiles.ts';

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@invoicing/domain/dates';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { advanceTransfer } from '../../src/features/transfers/advance-transfer.ts';
-import { repeatConcurrently } from '../support/api-client.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { runDelayedJobs } from '../support/jobs.ts';
 import { createProfileWithWallet, getBalanceKobo } from '../support/profiles.ts';
 import { bankingPartner, clock, dependencies } from '../support/test-server.ts';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildErrorResponse } from '../support/api-client.ts';
+import { buildErrorResponse } from '../support/http-client.ts';
 import { buildKycRequest, createProfile, createProfileWithWallet, TRANSFER_PIN } from '../support/profiles.ts';
 import { bankingPartner } from '../support/test-server.ts';
 

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { setWalletStatus } from '../../src/features/wallet/set-wallet-status.ts';
-import { anonymousApiClient, buildErrorResponse, repeatConcurrently } from '../support/api-client.ts';
+import { anonymousApiClient } from '../support/api-client.ts';
+import { buildErrorResponse, repeatConcurrently } from '../support/http-client.ts';
 import { sendCredit } from '../support/payments.ts';
 import { createProfileWithWallet, getBalanceKobo } from '../support/profiles.ts';
 import { bankingPartner, database, logEntries } from '../support/test-server.ts';

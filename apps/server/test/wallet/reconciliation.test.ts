@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@invoicing/domain/dates';
 import { expect, onTestFinished, test } from 'vitest';
 import { checkBalances } from '../../src/features/reconciliation/check-balances.ts';
 import { recoverLostEvents } from '../../src/features/reconciliation/recover-lost-events.ts';
-import { repeatConcurrently } from '../support/api-client.ts';
+import { repeatConcurrently } from '../support/http-client.ts';
 import { createSentInvoice, getInvoice } from '../support/invoices.ts';
 import { waitForJobs } from '../support/jobs.ts';
 import { buildKycRequest, createProfile, createProfileWithWallet, getBalanceKobo } from '../support/profiles.ts';
@@ -42,6 +42,16 @@ test('a KYC result whose webhook was lost is applied', async () => {
   await recoverLostEvents(dependencies, HOUR_MS);
 
   expect((await profile.get('/wallet')).status).toBe('rejected');
+});
+
+test('a reversal whose webhook was lost is refunded', async () => {
+  const profile = await createProfileWithWallet({ balanceKobo: 50_000_00 });
+  const { id } = await sendTransfer(profile);
+  bankingPartner.transfers.get(id).status = 'reversed';
+
+  await recoverLostEvents(dependencies, HOUR_MS);
+
+  expect(await getBalanceKobo(profile)).toBe(50_000_00);
 });
 
 test('a transfer that is pending for a day alerts the operator', async () => {

@@ -17,9 +17,10 @@ interface SuggestionNoticeProps {
   credit: TransactionDetail;
   suggestion: Suggestion;
   title?: string;
+  onPress?: () => void;
 }
 
-export function SuggestionNotice({ credit, suggestion, title }: SuggestionNoticeProps): ReactElement {
+export function SuggestionNotice({ credit, suggestion, title, onPress }: SuggestionNoticeProps): ReactElement {
   const { haptics, toasts } = useDependencies();
   const allocationMutation = useReplaceAllocations();
   const { invoiceId, invoiceNumber, clientName, reasons } = suggestion;
@@ -46,6 +47,7 @@ export function SuggestionNotice({ credit, suggestion, title }: SuggestionNotice
       tone="success"
       icon="git-merge-outline"
       title={title}
+      onPress={onPress}
       message={[
         `Is this for ${invoiceNumber}, ${clientName}?`,
         ...reasons.slice(0, 1).map((reason) => REASON_TEXTS[reason]),

@@ -48,7 +48,14 @@ function UnassignedCreditNotice({ credit }: { credit: TransactionDetail }): Reac
   const title = describeCredit(credit.unallocatedKobo, credit.counterpartyName);
   const [suggestion] = credit.suggestions;
   if (suggestion) {
-    return <SuggestionNotice title={title} credit={credit} suggestion={suggestion} />;
+    return (
+      <SuggestionNotice
+        title={title}
+        credit={credit}
+        suggestion={suggestion}
+        onPress={linkTo(`/credits/${credit.id}`)}
+      />
+    );
   }
   return (
     <Notice

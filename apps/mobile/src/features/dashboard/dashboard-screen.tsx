@@ -40,6 +40,7 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
   const { tax, overdueNgnKobo } = dashboard;
   const months = dashboard.months.map((month) => ({ ...month, label: getMonthName(month.month).slice(0, 3) }));
   const overdueText = overdueNgnKobo > 0 ? `${formatMoneyShort(overdueNgnKobo)} overdue` : 'Nothing overdue';
+  const hasRecentRecords = months.some(({ incomeKobo, expensesKobo }) => incomeKobo + expensesKobo > 0);
   useIncreaseFeedback(dashboard.wallet.balanceKobo);
 
   return (
@@ -47,6 +48,7 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
       <WalletCard wallet={dashboard.wallet}>
         <Button label="New invoice" icon="add" variant="cardPrimary" onPress={linkTo('/invoices/new')} />
       </WalletCard>
+      {!dashboard.hasInvoices && !hasRecentRecords && <NoInvoices />}
       <Columns>
         <StatTile
           label="Outstanding"
@@ -64,10 +66,7 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
         />
       </Columns>
       <AttentionItems dashboard={dashboard} />
-      {!dashboard.hasInvoices && <NoInvoices />}
-      {months.some(({ incomeKobo, expensesKobo }) => incomeKobo + expensesKobo > 0) && (
-        <IncomeExpenseChart months={months} />
-      )}
+      {hasRecentRecords && <IncomeExpenseChart months={months} />}
       {dashboard.isRateEstimated && <EstimatedRateNote />}
     </>
   );

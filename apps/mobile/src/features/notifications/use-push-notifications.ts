@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useDependencies } from '../../dependencies';
 import { useIsOnline } from '../../offline/use-is-online';
@@ -13,6 +13,7 @@ export function usePushNotifications(): void {
   const registerPushToken = useRegisterPushToken();
   const isOnline = useIsOnline();
   const permission = useNotificationPermission();
+  const [tapData, setTapData] = useState<unknown>();
 
   useEffect(() => {
     if (isOnline && permission === 'granted') {
@@ -24,14 +25,13 @@ export function usePushNotifications(): void {
     }
   }, [isOnline, notifications, permission, registerPushToken]);
 
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((data) => {
-        const path = notificationDataSchema.safeParse(data).data?.path;
-        if (path !== undefined) {
-          router.navigate(path);
-        }
-      }),
-    [notifications],
-  );
+  // The tap that launches the app arrives during the first render, before the router can navigate.
+  useEffect(() => notifications.subscribeToTaps(setTapData), [notifications]);
+
+  useEffect(() => {
+    const path = notificationDataSchema.safeParse(tapData).data?.path;
+    if (path !== undefined) {
+      router.navigate(path);
+    }
+  }, [tapData]);
 }

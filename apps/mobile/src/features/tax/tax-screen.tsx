@@ -73,7 +73,7 @@ function TaxHeadline({ report: { year, taxKobo } }: { report: TaxReport }): Reac
     <Summary
       label={`Estimated tax for ${year}`}
       amountMinor={taxKobo}
-      caption={`An estimate, not a filing. Your return is due by ${formatDate(getReturnDueDate(year))}.`}
+      caption={`An estimate, not a filing.\nYour return is due by ${formatDate(getReturnDueDate(year))}.`}
     />
   );
 }

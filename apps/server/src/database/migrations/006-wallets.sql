@@ -54,6 +54,7 @@ create index wallet_transactions_unallocated on wallet_transactions (profile_id,
   where unallocated_kobo > 0;
 create index wallet_transactions_sender on wallet_transactions (profile_id, counterparty_name, sequence_number)
   where direction = 'credit' and unallocated_kobo < amount_kobo;
+create index wallet_transactions_debits on wallet_transactions (created_at) where direction = 'debit';
 create index wallet_transactions_pending on wallet_transactions (profile_id) where status = 'pending';
 create index wallet_transactions_vendor on wallet_transactions (profile_id, vendor_id) where vendor_id is not null;
 

@@ -24,3 +24,13 @@ export function sumWallets(database: Database) {
     .select([sumColumn('balanceKobo').as('balancesKobo'), heldKobo.as('heldKobo')])
     .executeTakeFirstOrThrow();
 }
+
+export function listSettledTransfers(database: Database, createdAfter: Date): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('walletTransactions')
+    .select('id')
+    .where('direction', '=', sql.lit('debit'))
+    .where('status', 'in', ['success', 'failed'])
+    .where('createdAt', '>=', createdAfter.toISOString())
+    .execute();
+}

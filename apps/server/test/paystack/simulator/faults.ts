@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-
 import { sendRefusal } from './responses.ts';
 
 /** Faults that strike before Paystack processes the request. */

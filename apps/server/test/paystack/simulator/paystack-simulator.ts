@@ -1,5 +1,4 @@
 import Fastify from 'fastify';
-
 import { registerAccountRoutes } from './account-routes.ts';
 import { registerFaults } from './faults.ts';
 import { createRecords } from './records.ts';

@@ -1,5 +1,5 @@
 // Runs the dev server on a temporary database and free loopback ports, for tests in another process.
-// It prints one JSON line { apiUrl, consoleUrl, databaseUrl } when it is ready, and removes its data on SIGTERM.
+// It prints its addresses as one JSON line when it is ready, and removes its data on SIGTERM.
 
 import fs from 'node:fs/promises';
 import os from 'node:os';
@@ -10,6 +10,7 @@ import { waitForShutdownSignal } from '../src/shutdown.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 import { seedDemoAccount } from './demo/seed-demo-account.ts';
 import { devEnvironmentSchema, exitIfDatabaseUnreachable } from './environment.ts';
+import { WEBHOOK_SECRET } from './fake-bank/events.ts';
 import { findFreePort } from './network-addresses.ts';
 import { startDevServer } from './start-dev-server.ts';
 
@@ -34,7 +35,7 @@ try {
   if (process.argv.includes('--demo')) {
     await seedDemoAccount(devServer.dependencies);
   }
-  console.log(JSON.stringify({ apiUrl, consoleUrl: devServer.consoleUrl, databaseUrl }));
+  console.log(JSON.stringify({ apiUrl, consoleUrl: devServer.consoleUrl, databaseUrl, signingSecret: WEBHOOK_SECRET }));
 
   await shutdownSignal;
   await devServer.close();

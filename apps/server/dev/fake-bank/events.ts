@@ -1,13 +1,12 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-
 import { z } from 'zod';
-
 import type { BankEvent, PartnerCredit } from '../../src/ports/banking-partner.ts';
+import { generateToken } from '../../src/secrets.ts';
 
 const SIGNATURE_HEADER = 'x-bank-signature';
 /** Random for each process, because the dev server's webhook route is reachable from the LAN. */
-const SIGNING_SECRET = randomBytes(32);
+export const WEBHOOK_SECRET = generateToken();
 
 export const finalStatusSchema = z.enum(['success', 'failed', 'reversed']);
 export type FinalStatus = z.infer<typeof finalStatusSchema>;
@@ -33,8 +32,8 @@ const eventSchema = z.discriminatedUnion('event', [
 ]);
 export type FakeBankEvent = z.infer<typeof eventSchema>;
 
-export function buildSignatureHeaders(rawBody: string | Buffer): Record<string, string> {
-  return { [SIGNATURE_HEADER]: createHmac('sha256', SIGNING_SECRET).update(rawBody).digest('hex') };
+export function buildSignatureHeaders(rawBody: string | Buffer, secret = WEBHOOK_SECRET): Record<string, string> {
+  return { [SIGNATURE_HEADER]: createHmac('sha256', secret).update(rawBody).digest('hex') };
 }
 
 export function parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): BankEvent | null {

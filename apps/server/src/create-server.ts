@@ -3,9 +3,8 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
-
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Dependencies } from './dependencies.ts';
 import { loadBundledRates } from './features/fx-rates/load-bundled-rates.ts';
 import { registerAccessControl } from './http/access-control.ts';
@@ -18,6 +17,8 @@ import { startJobs } from './start-jobs.ts';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
+// Compressing a list page takes less time than handing it to a worker thread.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 // Long enough for the largest upload on a slow mobile network.
 const REQUEST_TIMEOUT_MS = 300_000;
 
@@ -32,12 +33,20 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({ value: parseInput(schema, input) }));
-  server.setSerializerCompiler(serializerCompiler);
+  // Parsing a response removes every column that its schema does not declare.
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (data) => JSON.stringify(compiledSchema.parse(data));
+  });
   server.setErrorHandler(handleError);
 
   // upgrade-insecure-requests would break the public page's links over plain HTTP on a LAN.
   await server.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await server.register(multipart);
   await server.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
   await registerAccessControl(server, dependencies);

@@ -77,8 +77,7 @@ function splitNameWords(name: string): string[] {
 }
 
 /** Banks reorder names and add middle names, so two common words suffice, or the only word of a short name. */
-function areNamesSimilar(senderName: string, clientName: string): boolean {
-  const senderWords = splitNameWords(senderName);
+function areNamesSimilar(senderWords: string[], clientName: string): boolean {
   const clientWords = splitNameWords(clientName);
   const commonWordCount = clientWords.filter((word) => senderWords.includes(word)).length;
   return commonWordCount > 0 && commonWordCount >= Math.min(2, senderWords.length, clientWords.length);
@@ -95,7 +94,7 @@ function containsInvoiceNumber(narration: string, invoiceNumber: string): boolea
 }
 
 function compareWithInvoice<Invoice extends CandidateInvoice>(
-  credit: UnassignedCredit,
+  credit: UnassignedCredit & { senderWords: string[] },
   invoice: Invoice,
   dollarRates: readonly DollarRate[],
 ): InvoiceSuggestion<Invoice> {
@@ -106,7 +105,7 @@ function compareWithInvoice<Invoice extends CandidateInvoice>(
     amount: balanceDueKobo === credit.unallocatedKobo,
     amount_less_withholding: findWithholdingRate(invoice, balanceDueKobo - credit.unallocatedKobo) !== undefined,
     known_sender: credit.knownClientIds.includes(invoice.clientId),
-    sender_name: areNamesSimilar(credit.counterpartyName ?? '', invoice.clientName),
+    sender_name: areNamesSimilar(credit.senderWords, invoice.clientName),
   };
   return {
     invoice,
@@ -125,8 +124,9 @@ export function suggestInvoices<Invoice extends CandidateInvoice>(
   invoices: readonly Invoice[],
   dollarRates: readonly DollarRate[],
 ): InvoiceSuggestion<Invoice>[] {
+  const parsedCredit = { ...credit, senderWords: splitNameWords(credit.counterpartyName ?? '') };
   return invoices
-    .map((invoice) => compareWithInvoice(credit, invoice, dollarRates))
+    .map((invoice) => compareWithInvoice(parsedCredit, invoice, dollarRates))
     .filter(({ reasons }) => reasons.length > 0)
     .sort((left, right) => calculateScore(right) - calculateScore(left));
 }

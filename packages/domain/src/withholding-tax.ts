@@ -10,7 +10,12 @@ export function findWithholdingRate(
   invoice: { currency: Currency; totalMinor: number; vatMinor: number },
   shortfallKobo: number,
 ): string | undefined {
-  if (invoice.currency !== 'NGN' || shortfallKobo <= 0) {
+  // Suggestions call this for every open invoice. Most differ by more than the highest rate, a tenth.
+  if (
+    invoice.currency !== 'NGN' ||
+    shortfallKobo <= 0 ||
+    shortfallKobo > Math.ceil(invoice.totalMinor / 10) + TOLERANCE_KOBO
+  ) {
     return undefined;
   }
   const preVatKobo = invoice.totalMinor - invoice.vatMinor;

@@ -1,7 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import { CamelCasePlugin, Kysely, type Transaction as KyselyTransaction, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-
+import { prepareStatements } from './prepare-statements.ts';
 import type { DB } from './schema.generated.ts';
 
 /** The connection pool or a transaction. */
@@ -29,6 +29,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     types: typeParsers,
     connectionTimeoutMillis: 10_000,
+    // Bounds the prepared statements that a connection accumulates.
+    maxLifetimeSeconds: 1800,
     statement_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,
   });
@@ -38,7 +40,10 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   // An "error" event without a listener terminates the process. The pool listens only on its idle connections.
   pool.on('error', logConnectionError);
   pool.on('connect', (connection) => connection.on('error', logConnectionError));
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
 }
 
 export function isForeignKeyViolation(error: unknown): error is pg.DatabaseError {

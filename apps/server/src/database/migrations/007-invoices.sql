@@ -52,6 +52,14 @@ create index invoices_void on invoices (profile_id, sequence_number) where voide
 create index invoices_outstanding on invoices (profile_id, sequence_number)
   where voided_at is null and sent_at is not null and paid_date is null;
 
+create index invoices_due on invoices (profile_id, due_date) include (currency, total_minor, paid_minor, adjusted_minor)
+  where voided_at is null and sent_at is not null and paid_date is null;
+
+-- Both extensions ship with PostgreSQL, and the owner of a database may create them.
+create extension if not exists pg_trgm;
+create extension if not exists btree_gin;
+create index invoices_number_search on invoices using gin (profile_id, number gin_trgm_ops) with (fastupdate = off);
+
 create table invoice_items (
   profile_id uuid not null,
   invoice_id uuid not null,

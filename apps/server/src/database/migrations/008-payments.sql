@@ -6,6 +6,8 @@ create table payments (
   profile_id uuid not null references profiles on delete cascade,
   sequence_number bigint not null default nextval('record_sequence'),
   invoice_id uuid not null,
+  -- The client of the invoice, which cannot change once the invoice is sent. It lets an index serve a client's payments.
+  client_id uuid not null,
   source payment_source not null,
   wallet_transaction_id uuid check ((wallet_transaction_id is not null) = (source = 'wallet_credit')),
   -- In the invoice's currency. A few kobo convert to zero cents.
@@ -20,10 +22,12 @@ create table payments (
   reversed_at timestamptz,
   unique (profile_id, id),
   foreign key (profile_id, invoice_id) references invoices (profile_id, id) on delete cascade,
+  foreign key (profile_id, client_id) references clients (profile_id, id),
   foreign key (profile_id, wallet_transaction_id) references wallet_transactions (profile_id, id)
 );
 
 create index payments_invoice on payments (profile_id, invoice_id);
+create index payments_client on payments (profile_id, client_id, received_date, sequence_number);
 create index payments_credit on payments (profile_id, wallet_transaction_id) where wallet_transaction_id is not null;
 create index payments_list on payments (profile_id, received_date, sequence_number)
   include (amount_ngn_kobo, vat_ngn_kobo, is_rate_estimated) where reversed_at is null;

@@ -17,12 +17,8 @@ export async function listCandidateInvoices(database: Database, profileId: strin
   return invoices.map((invoice) => ({ ...invoice, balanceDueMinor: calculateBalanceDue(invoice) }));
 }
 
-function selectAllocations(database: Database, profileId: string) {
-  return database
-    .selectFrom('payments')
-    .innerJoin('invoices', 'invoices.id', 'invoiceId')
-    .where('payments.profileId', '=', profileId)
-    .where('reversedAt', 'is', null);
+function selectActivePayments(database: Database, profileId: string) {
+  return database.selectFrom('payments').where('payments.profileId', '=', profileId).where('reversedAt', 'is', null);
 }
 
 /** Returns the clients whose invoices the sender's latest credits paid. */
@@ -39,7 +35,7 @@ export async function listSenderClientIds(
     .where(sql<boolean>`direction = 'credit' and unallocated_kobo < amount_kobo`)
     .orderBy('sequenceNumber', 'desc')
     .limit(10);
-  const rows = await selectAllocations(database, profileId)
+  const rows = await selectActivePayments(database, profileId)
     .select('clientId')
     .where('walletTransactionId', '=', sql<string>`any(array${creditIds})`)
     .execute();
@@ -47,8 +43,9 @@ export async function listSenderClientIds(
 }
 
 export function listAllocations(database: Database, profileId: string, creditId: string) {
-  return selectAllocations(database, profileId)
-    .innerJoin('clients', 'clients.id', 'clientId')
+  return selectActivePayments(database, profileId)
+    .innerJoin('invoices', 'invoices.id', 'invoiceId')
+    .innerJoin('clients', 'clients.id', 'payments.clientId')
     .select(['payments.id as paymentId', 'invoiceId', 'number as invoiceNumber', 'clients.name as clientName'])
     .select(['amountNgnKobo as amountKobo', 'amountMinor', 'totalMinor', 'paidMinor', 'adjustedMinor'])
     .where('walletTransactionId', '=', creditId)

@@ -70,7 +70,13 @@ export async function getDashboard({ database, clock }: Dependencies, profileId:
     getTaxFigures(database, profileId, today),
     getInvoiceFigures(database, profileId, today),
     getWallet(database, profileId),
-    selectOpenQuestions(database, profileId).limit(MAX_ITEM_COUNT).execute(),
+    selectOpenQuestions(database, profileId).execute(),
   ]);
-  return { ...invoiceFigures, ...taxFigures, wallet, unassignedCredits, duplicateQuestions };
+  return {
+    ...invoiceFigures,
+    ...taxFigures,
+    wallet,
+    unassignedCredits,
+    duplicateQuestions: duplicateQuestions.slice(0, MAX_ITEM_COUNT),
+  };
 }

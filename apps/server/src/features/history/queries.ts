@@ -29,10 +29,15 @@ export function getHistoryRow(database: Database, profileId: string, owner: Hist
   const foreignInvoices = invoices
     .select(['currency', 'issueDate as date', BILLED_MINOR.as('amountMinor')])
     .where('currency', '<>', 'NGN');
-  const payments = invoices
-    .innerJoin('payments', 'payments.invoiceId', 'invoices.id')
+  const payments = database
+    .selectFrom('payments')
     .select(NAIRA_TOTAL)
-    .where('payments.profileId', '=', profileId)
+    .where('profileId', '=', profileId)
+    .where((expression) =>
+      'clientId' in owner
+        ? expression.and(owner)
+        : expression('invoiceId', '=', sql<string>`any(array${invoices.select('id')})`),
+    )
     .where('reversedAt', 'is', null);
   const incomes = database
     .selectFrom('incomes')
@@ -60,8 +65,10 @@ export function listClientPayments(
   profileId: string,
   query: PageQuery & { clientId: string },
 ): Promise<Page<PaymentSummary>> {
-  const payments = selectSentInvoices(database, profileId, { clientId: query.clientId })
-    .innerJoin('payments', 'payments.invoiceId', 'invoices.id')
+  const payments = database
+    .selectFrom('payments')
+    .innerJoin('invoices', 'invoices.id', 'invoiceId')
+    .where('payments.clientId', '=', query.clientId)
     .select([
       'payments.id',
       'payments.sequenceNumber',

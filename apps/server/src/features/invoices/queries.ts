@@ -76,7 +76,7 @@ export function insertInvoice(
 ): Promise<InvoiceRow | undefined> {
   const paymentReference = sql<string>`(
     select candidate from unnest(${referenceCandidates}::text[]) as candidate
-    where not exists (select from invoices where profile_id = ${invoice.profileId} and payment_reference = candidate)
+    where (select id from invoices where profile_id = ${invoice.profileId} and payment_reference = candidate) is null
     limit 1
   )`;
   return transaction

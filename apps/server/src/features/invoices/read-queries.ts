@@ -2,7 +2,7 @@ import type { InvoiceListQuery } from '@invoicing/contract/invoices';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
-import { containsText, formatTimestamp } from '../../database/expressions.ts';
+import { containsText, formatTimestamp, selectName } from '../../database/expressions.ts';
 import { fetchPage, sortByCreation } from '../../database/pagination.ts';
 
 export const IS_OUTSTANDING = sql<SqlBool>`invoices.voided_at is null and invoices.sent_at is not null and invoices.paid_date is null`;
@@ -24,13 +24,11 @@ export function hasInvoiceStatus(status: NonNullable<InvoiceListQuery['status']>
 export function selectInvoices(database: Database, profileId: string) {
   return database
     .selectFrom('invoices')
-    .innerJoin('clients', 'clients.id', 'invoices.clientId')
-    .select('clients.name as clientName')
-    .where('invoices.profileId', '=', profileId)
-    .where('clients.profileId', '=', profileId);
+    .select(selectName('clients', 'invoices.clientId').$notNull().as('clientName'))
+    .where('invoices.profileId', '=', profileId);
 }
 
-export function listInvoiceRows(database: Database, profileId: string, query: InvoiceListQuery, today: string) {
+export async function listInvoiceRows(database: Database, profileId: string, query: InvoiceListQuery, today: string) {
   const { status, clientId, projectId, search } = query;
   let invoices = selectInvoices(database, profileId)
     .select(['invoices.id', 'invoices.sequenceNumber', 'number', 'clientId', 'projectId', 'currency'])
@@ -45,8 +43,15 @@ export function listInvoiceRows(database: Database, profileId: string, query: In
     invoices = invoices.where('projectId', '=', projectId);
   }
   if (search) {
-    invoices = invoices.where((expression) =>
-      expression.or([containsText('number', search), containsText('clients.name', search)]),
+    // Given the ids instead of a join, the planner can use the indexes of both conditions.
+    const clients = await database
+      .selectFrom('clients')
+      .select('id')
+      .where('profileId', '=', profileId)
+      .where(containsText('name', search))
+      .execute();
+    invoices = invoices.where(
+      sql<SqlBool>`(client_id = any(${clients.map(({ id }) => id)}) or ${containsText('number', search)})`,
     );
   }
   return fetchPage(invoices, sortByCreation('invoices'), query);
@@ -93,6 +98,7 @@ function selectAdjustments(database: Database, profileId: string, invoiceId: str
 
 export function findInvoiceDetailRow(database: Database, profileId: string, invoiceId: string) {
   return selectInvoices(database, profileId)
+    .innerJoin('clients', 'clients.id', 'invoices.clientId')
     .leftJoin('projects', 'projects.id', 'invoices.projectId')
     .selectAll('invoices')
     .select([

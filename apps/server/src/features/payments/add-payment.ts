@@ -1,6 +1,5 @@
 import type { NairaValue } from '@invoicing/contract/fields';
 import type { Payment } from '@invoicing/contract/payments';
-
 import { ApiError } from '../../api-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -22,7 +21,9 @@ export async function addPayment(
   { shouldSendReceipt, ...payment }: NewPayment,
 ): Promise<void> {
   const { profileId } = invoice;
-  if (!(await insertPayment(transaction, { ...payment, profileId, invoiceId: invoice.id }))) {
+  if (
+    !(await insertPayment(transaction, { ...payment, profileId, invoiceId: invoice.id, clientId: invoice.clientId }))
+  ) {
     throw new ApiError('not_found', `paymentId ${payment.id} belongs to another profile`);
   }
   await settleInvoice(transaction, invoice, clock.now());

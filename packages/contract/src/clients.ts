@@ -5,7 +5,7 @@ import { historySchema } from './history.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { phoneSchema } from './phone.ts';
 
-export const clientSchema = z.object({
+const clientSchema = z.object({
   id: z.string(),
   name: z.string(),
   email: z.string().nullable(),
@@ -27,7 +27,7 @@ export const clientFieldsSchema = z.object({
   address: noteSchema,
 });
 
-export const newClientSchema = clientFieldsSchema.extend({ id: idSchema });
+const newClientSchema = clientFieldsSchema.extend({ id: idSchema });
 
 export type NewClient = z.infer<typeof newClientSchema>;
 

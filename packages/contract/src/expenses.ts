@@ -5,7 +5,7 @@ import { currencySchema, dateSchema, idSchema, nairaValueSchema, noteSchema, pos
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 import { receiptImageSchema } from './receipt-images.ts';
 
-export const categorySchema = z.enum(EXPENSE_CATEGORIES, 'Choose a category');
+const categorySchema = z.enum(EXPENSE_CATEGORIES, 'Choose a category');
 const sourceSchema = z.enum(['wallet_transfer', 'external']);
 const statusSchema = z.enum(['paid', 'pending', 'needs_review']);
 

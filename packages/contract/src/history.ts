@@ -4,7 +4,7 @@ import { currencySchema, idSchema } from './fields.ts';
 import { createPageSchema, pageQuerySchema } from './pagination.ts';
 
 /** The naira totals of a client or a project. */
-export const totalsSchema = z.object({ billedNgnKobo: z.int(), paidNgnKobo: z.int(), spentNgnKobo: z.int() });
+const totalsSchema = z.object({ billedNgnKobo: z.int(), paidNgnKobo: z.int(), spentNgnKobo: z.int() });
 
 export const historySchema = z.object({
   totals: totalsSchema,

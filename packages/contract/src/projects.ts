@@ -6,7 +6,7 @@ import { createPageSchema, pageQuerySchema } from './pagination.ts';
 
 const projectStatusSchema = z.enum(['active', 'closed']);
 
-export const projectSchema = z.object({
+const projectSchema = z.object({
   id: z.string(),
   clientId: z.string(),
   clientName: z.string(),

@@ -70,3 +70,19 @@ export function buildStoredRate(rate: ExchangeRate): StoredRate {
     isRateEstimated: rate.isEstimated,
   };
 }
+
+interface DatedRates {
+  date: string;
+  rates: Partial<Record<Currency, number | string | null>>;
+}
+
+/** Returns the per-dollar rates of `tables`, in ascending date order. */
+export function flattenRateTables(tables: readonly DatedRates[]): DollarRate[] {
+  return tables
+    .flatMap(({ date, rates }) =>
+      (['NGN', 'EUR', 'GBP'] as const).flatMap((currency) =>
+        rates[currency] ? { currency, date, ratePerUsd: String(rates[currency]) } : [],
+      ),
+    )
+    .sort((left, right) => left.date.localeCompare(right.date));
+}

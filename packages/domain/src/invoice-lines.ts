@@ -1,7 +1,7 @@
 import { convertRateToPercent } from './decimal.ts';
 import type { InvoicePricing, InvoiceTotals } from './invoice-totals.ts';
 
-export const ADJUSTMENT_LABELS = { withholding_tax: 'Withholding tax', write_off: 'Written off' };
+const ADJUSTMENT_LABELS = { withholding_tax: 'Withholding tax', write_off: 'Written off' };
 
 export interface AmountLine {
   label: string;

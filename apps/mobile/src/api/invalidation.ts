@@ -2,6 +2,7 @@ import { authEndpoints } from '@invoicing/contract/auth';
 import { bankEndpoints } from '@invoicing/contract/banks';
 import { clientEndpoints } from '@invoicing/contract/clients';
 import type { ServerEvent } from '@invoicing/contract/events';
+import { fxRateEndpoints } from '@invoicing/contract/fx-rates';
 import { kycEndpoints } from '@invoicing/contract/kyc';
 import { profileEndpoints } from '@invoicing/contract/profile';
 import { projectEndpoints } from '@invoicing/contract/projects';
@@ -22,6 +23,7 @@ const EVENT_TYPES_BY_URL = new Map<unknown, EventType[]>([
   [bankEndpoints.listBanks.url, []],
   [bankEndpoints.resolveAccount.url, []],
   [clientEndpoints.listClients.url, ['client.updated']],
+  [fxRateEndpoints.listRateTables.url, []],
   [kycEndpoints.getKycRequirements.url, []],
   [profileEndpoints.getProfile.url, ['profile.updated', 'wallet.updated', 'invoice.updated']],
   [projectEndpoints.listProjects.url, ['project.updated', 'client.updated']],

@@ -3,7 +3,7 @@ import type { NewExpense } from '@invoicing/contract/expenses';
 import type { NewInvoice } from '@invoicing/contract/invoice-fields';
 
 /** The names of the records that a queued record refers to, for showing it without the server. */
-export interface ReferenceNames {
+interface ReferenceNames {
   clientName?: string | null;
 
   vendorName?: string | null;

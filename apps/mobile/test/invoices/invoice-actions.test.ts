@@ -141,3 +141,13 @@ test('the status filter hides the other invoices', async () => {
 
   expect(await findByText('No matches')).toBeVisible();
 });
+
+test('a dollar invoice shows the naira value of its balance', async () => {
+  const profile = await createProfile();
+  const invoice = await createSentInvoice(profile, { currency: 'USD', totalMinor: 100_00 });
+  const publicPage = await (await fetch(invoice.publicUrl)).text();
+
+  await renderApp({ profile, url: `/invoices/${invoice.id}` });
+
+  expect(await findByText(new RegExp(`^${/₦[\d,.]+/.exec(publicPage)[0]} at \\$1 = `))).toBeVisible();
+});

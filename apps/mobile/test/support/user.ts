@@ -5,7 +5,7 @@ import { recordTap } from './tap-counter';
 type Name = string | RegExp;
 
 /** Waits until the one control with `role` and `name` is enabled, then presses it. */
-export async function pressControl(role: string | RegExp, name: Name) {
+async function pressControl(role: string | RegExp, name: Name) {
   const control = await findByRole(role, name, { disabled: false });
   recordTap();
   await fireEvent.press(control);

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { Database } from '../database/database.ts';
 
 /** A payload holds ids only: it outlives the records that it names, and must never contain a secret. */
-export interface JobDefinition<Payload> {
+interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
   /** How many of these jobs one process runs at once. The default is 1. */

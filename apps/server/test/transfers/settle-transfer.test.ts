@@ -1,10 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@invoicing/domain/dates';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { advanceTransfer } from '../../src/features/transfers/advance-transfer.ts';
+import { setWalletStatus } from '../../src/features/wallet/set-wallet-status.ts';
 import { repeatConcurrently } from '../support/http-client.ts';
 import { runDelayedJobs } from '../support/jobs.ts';
 import { createProfileWithWallet, getBalanceKobo } from '../support/profiles.ts';
-import { bankingPartner, clock, dependencies } from '../support/test-server.ts';
+import { bankingPartner, clock, database, dependencies } from '../support/test-server.ts';
 import { ACCOUNT_NUMBERS, buildTransferExpense, sendTransfer } from '../support/transfers.ts';
 
 const EVENT_STATUSES = ['success', 'failed', 'reversed'];
@@ -116,6 +117,16 @@ test.each([
     ]);
   },
 );
+
+test('a wallet that the operator has unfrozen stays active when the event repeats', async () => {
+  const { profile, id } = await startTransfer(ACCOUNT_NUMBERS.failure);
+  await bankingPartner.settleTransfer(id, 'success');
+  await setWalletStatus(database, { profileId: profile.id }, 'active');
+
+  await bankingPartner.settleTransfer(id, 'success');
+
+  expect((await profile.get('/wallet')).status).toBe('active');
+});
 
 test('keeping the expense of a failed transfer makes it external', async () => {
   const { profile, expenseUrl } = await startTransfer(ACCOUNT_NUMBERS.failure);

@@ -1,6 +1,6 @@
 import { getLagosDate, getLagosTime } from '@invoicing/domain/dates';
 import { formatShortDate } from '@invoicing/domain/format-date';
-import { notifyManager, useQueryClient } from '@tanstack/react-query';
+import { notifyManager, type Query, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../offline/use-is-online';
@@ -9,6 +9,11 @@ import { useColors } from '../../theme/use-colors';
 import { getToday } from '../format-day';
 import { Icon } from '../icon';
 import { Text } from '../text';
+
+/** The key of an API query starts with its URL. */
+function hasServerData({ queryKey, state }: Query): boolean {
+  return String(queryKey[0]).startsWith('/') && state.data !== undefined;
+}
 
 /** Returns the time of the oldest data on the focused screen, or null when it shows none. */
 function useDataUpdatedAtMs(): number | null {
@@ -19,7 +24,7 @@ function useDataUpdatedAtMs(): number | null {
     [queryCache],
   );
   return useSyncExternalStore(subscribeToCache, () => {
-    const queries = queryCache.findAll({ type: 'active', predicate: (query) => query.state.data !== undefined });
+    const queries = queryCache.findAll({ type: 'active', predicate: hasServerData });
     return queries.length === 0 ? null : Math.min(...queries.map((query) => query.state.dataUpdatedAt));
   });
 }

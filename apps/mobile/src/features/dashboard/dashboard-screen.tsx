@@ -5,13 +5,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/button';
 import { IncomeExpenseChart } from '../../components/charts/income-expense-chart';
 import { Columns } from '../../components/columns';
-import { EstimatedRateNote } from '../../components/footnote';
+import { EstimatedRateNote, Footnote } from '../../components/footnote';
 import { IconButton } from '../../components/icon-button';
 import { QueryBoundary } from '../../components/query-boundary';
 import { ScrollContent } from '../../components/screen/scroll-content';
 import { TabScreen } from '../../components/screen/tab-screen';
 import { StatTile } from '../../components/stat-tile';
-import { useIncreaseFeedback } from '../../components/use-increase-feedback';
 import { useLinkTo } from '../../components/use-link-to';
 import { NoInvoices } from '../invoices/no-invoices';
 import { WalletCard } from '../wallet/wallet-card';
@@ -41,7 +40,6 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
   const months = dashboard.months.map((month) => ({ ...month, label: getMonthName(month.month).slice(0, 3) }));
   const overdueText = overdueNgnKobo > 0 ? `${formatMoneyShort(overdueNgnKobo)} overdue` : 'Nothing overdue';
   const hasRecentRecords = months.some(({ incomeKobo, expensesKobo }) => incomeKobo + expensesKobo > 0);
-  useIncreaseFeedback(dashboard.wallet.balanceKobo);
 
   return (
     <>
@@ -66,7 +64,12 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
         />
       </Columns>
       <AttentionItems dashboard={dashboard} />
-      {hasRecentRecords && <IncomeExpenseChart months={months} />}
+      {hasRecentRecords && (
+        <>
+          <IncomeExpenseChart months={months} />
+          <Footnote>As counted for tax: without VAT, and with lasting equipment spread over five years.</Footnote>
+        </>
+      )}
       {dashboard.isRateEstimated && <EstimatedRateNote />}
     </>
   );

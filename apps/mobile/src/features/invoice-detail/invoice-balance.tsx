@@ -6,6 +6,7 @@ import { Footnote } from '../../components/footnote';
 import { joinDetails } from '../../components/format-text';
 import { ProgressBar } from '../../components/progress-bar';
 import { Summary } from '../../components/summary';
+import { NairaEquivalent } from '../fx-rates/naira-equivalent';
 import { describeProgress, getStatusBadge, isOutstanding } from '../invoices/invoice-status';
 
 export function InvoiceBalance({ invoice }: { invoice: Invoice }): ReactElement {
@@ -29,6 +30,7 @@ export function InvoiceBalance({ invoice }: { invoice: Invoice }): ReactElement 
           status === 'overdue' ? describeProgress(invoice) : `Due ${formatShortDate(invoice.dueDate)}`,
         )}
       </Footnote>
+      {currency !== 'NGN' && <NairaEquivalent amountMinor={balanceDueMinor} currency={currency} />}
     </>
   );
 }

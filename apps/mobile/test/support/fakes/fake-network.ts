@@ -1,4 +1,4 @@
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
 }

@@ -7,6 +7,7 @@ create table transfers (
   account_name text not null,
   -- Distinguishes a repeated request from a reused id.
   request_hash text not null,
+  is_paid_after_refund boolean not null default false,
   unique (profile_id, id),
   foreign key (profile_id, id) references wallet_transactions (profile_id, id)
 );

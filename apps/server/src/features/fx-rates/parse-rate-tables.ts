@@ -1,4 +1,4 @@
-import type { DollarRate } from '@invoicing/domain/fx';
+import { type DollarRate, flattenRateTables } from '@invoicing/domain/fx';
 import { z } from 'zod';
 import { parseInput } from '../../http/validation.ts';
 
@@ -17,9 +17,5 @@ const rateTableSchema = z.object({
 
 /** Reads one table of the form { date, base: "USD", rates }, or an array of them. Other currencies are ignored. */
 export function parseRateTables(json: unknown): DollarRate[] {
-  return parseInput(z.array(rateTableSchema), [json].flat()).flatMap(({ date, rates }) =>
-    (['NGN', 'EUR', 'GBP'] as const).flatMap((currency) =>
-      rates[currency] ? { currency, date, ratePerUsd: rates[currency] } : [],
-    ),
-  );
+  return flattenRateTables(parseInput(z.array(rateTableSchema), [json].flat()));
 }

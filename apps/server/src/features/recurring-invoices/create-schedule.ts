@@ -5,7 +5,7 @@ import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listItems, lockInvoice } from '../invoices/queries.ts';
 import { issueOccurrenceJob } from './issue-occurrence.ts';
-import { insertSchedule, lockSchedule } from './queries.ts';
+import { insertSchedule } from './queries.ts';
 
 export async function createSchedule(
   { database, jobQueue, clock }: Dependencies,
@@ -27,8 +27,7 @@ export async function createSchedule(
       paymentTermDays: countDaysBetween(invoice.issueDate, invoice.dueDate),
       nextDate: schedule.startDate,
     });
-    // Throws when the id belongs to another profile.
-    await lockSchedule(transaction, profileId, schedule.id);
+
     await jobQueue.enqueueJob(transaction, issueOccurrenceJob, { profileId, scheduleId: schedule.id });
     await publishEvent(transaction, profileId, { type: 'recurring_invoice.updated' });
   });

@@ -39,11 +39,11 @@ export async function issueOccurrence(
   const today = getLagosDate(clock.now());
   await database.transaction().execute(async (transaction) => {
     const schedule = await lockSchedule(transaction, profileId, scheduleId);
-    const { clientId, projectId, nextDate: issueDate } = schedule;
-    if (schedule.status !== 'active' || issueDate > today) {
+    if (schedule?.status !== 'active' || schedule.nextDate > today) {
       return;
     }
 
+    const { clientId, projectId, nextDate: issueDate } = schedule;
     const dueDate = addDays(issueDate, schedule.paymentTermDays);
     const draft = await createDraft(
       transaction,

@@ -40,13 +40,12 @@ export async function getSchedule(
   return convertSchedule(requireFound(row, `recurringInvoiceId ${scheduleId}`));
 }
 
-export async function lockSchedule(
+export function lockSchedule(
   transaction: Transaction,
   profileId: string,
   scheduleId: string,
-): Promise<ScheduleRow> {
-  const row = await selectSchedules(transaction, profileId).where('id', '=', scheduleId).forUpdate().executeTakeFirst();
-  return requireFound(row, `recurringInvoiceId ${scheduleId}`);
+): Promise<ScheduleRow | undefined> {
+  return selectSchedules(transaction, profileId).where('id', '=', scheduleId).forUpdate().executeTakeFirst();
 }
 
 export function listDueSchedules(database: Database, today: string): Promise<{ id: string; profileId: string }[]> {

@@ -1,7 +1,7 @@
 import type { RecurringInvoiceChanges } from '@invoicing/contract/recurring-invoices';
 import { getLagosDate } from '@invoicing/domain/dates';
 import { findOccurrence } from '@invoicing/domain/recurrence';
-import { ApiError } from '../../api-error.ts';
+import { ApiError, requireFound } from '../../api-error.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { lockSchedule, updateScheduleRow } from './queries.ts';
@@ -14,7 +14,10 @@ export async function updateSchedule(
 ): Promise<void> {
   const today = getLagosDate(clock.now());
   await database.transaction().execute(async (transaction) => {
-    const schedule = await lockSchedule(transaction, profileId, scheduleId);
+    const schedule = requireFound(
+      await lockSchedule(transaction, profileId, scheduleId),
+      `recurringInvoiceId ${scheduleId}`,
+    );
     if (schedule.status === 'ended' && changes.status !== 'ended') {
       throw new ApiError('recurrence_ended', `recurringInvoiceId ${scheduleId} has ended`);
     }

@@ -53,3 +53,15 @@ export function listAttempts(database: Database, profileId: string, transferId: 
     .orderBy('id')
     .execute();
 }
+
+/** Returns false when the transfer was already marked. */
+export async function markPaidAfterRefund(transaction: Transaction, transferId: string): Promise<boolean> {
+  const row = await transaction
+    .updateTable('transfers')
+    .set({ isPaidAfterRefund: true })
+    .where('id', '=', transferId)
+    .where('isPaidAfterRefund', '=', false)
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -130,3 +130,10 @@ button {
   text-align: center;
   text-decoration: none;
 }
+
+.wide > div {
+  flex-wrap: wrap;
+}
+.wide dd {
+  max-width: 100%;
+}

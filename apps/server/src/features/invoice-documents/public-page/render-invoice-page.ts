@@ -37,7 +37,7 @@ function renderPaymentDetails(invoice: InvoiceDocument, { account, nairaValue, i
   const nairaSection =
     nairaValue &&
     html`<section>
-      <dl>
+      <dl class="wide">
         ${renderRow('Amount in naira', formatMoney(nairaValue.amountNgnKobo), divideDecimals(nairaValue.amountNgnKobo, 100, 2))}
       </dl>
       <small>${formatStoredRate(nairaValue, currency)}</small>

@@ -1,12 +1,11 @@
 import type { KycRequirements } from '@invoicing/contract/kyc';
-
 import { calculateTransferFee } from '../../src/adapters/paystack/transfer-fee.ts';
 import type { BankingPartner } from '../../src/ports/banking-partner.ts';
 import type { Clock } from '../../src/ports/clock.ts';
-import { createFakeAccounts, type AccountControls } from './accounts.ts';
+import { type AccountControls, createFakeAccounts } from './accounts.ts';
 import { BANKS, findAccountName } from './banks.ts';
 import { createFakeCredits, type CreditControls } from './credits.ts';
-import { parseWebhook, type CreditEvent } from './events.ts';
+import { type CreditEvent, parseWebhook } from './events.ts';
 import { createFakeNetwork, type DeliverWebhook, type NetworkControls } from './network.ts';
 import { createFakeTransfers, type FakeTransfer, type TransferControls } from './transfers.ts';
 
@@ -17,7 +16,7 @@ export interface FakeBankingPartner
   setBalanceKobo(balanceKobo: number): void;
 }
 
-/** An in-memory partner whose outcomes depend on the input. docs/banking-partner.md lists them. */
+/** An in-memory partner whose outcomes depend on the input. docs/api.md lists them. */
 export function createFakeBankingPartner(options: {
   clock: Clock;
   deliverWebhook: DeliverWebhook;

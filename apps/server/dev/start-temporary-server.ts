@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 
+/** Those of `npm start`, so that the benchmark measures the same memory use. */
+const HEAP_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=30'];
+
 const addressesSchema = z.object({
   apiUrl: z.string(),
   consoleUrl: z.string(),
@@ -20,7 +23,12 @@ export async function startTemporaryServer(
   serverDirectory: string,
   serverArguments: string[] = [],
 ): Promise<TemporaryServer> {
-  const nodeArguments = ['--env-file-if-exists=../../.env', 'dev/temporary-server.ts', ...serverArguments];
+  const nodeArguments = [
+    ...HEAP_FLAGS,
+    '--env-file-if-exists=../../.env',
+    'dev/temporary-server.ts',
+    ...serverArguments,
+  ];
   const serverProcess = spawn(process.execPath, nodeArguments, {
     cwd: serverDirectory,
     stdio: ['ignore', 'pipe', 'inherit'],

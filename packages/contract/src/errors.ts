@@ -45,6 +45,7 @@ export const ERROR_STATUS_CODES = {
   expense_not_in_review: 409,
   too_many_images: 409,
   recurrence_ended: 409,
+  reminder_already_sent: 409,
   record_changed: 409,
 
   payload_too_large: 413,

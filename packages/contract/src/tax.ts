@@ -60,6 +60,7 @@ const taxReportSchema = taxEstimateSchema.extend({
   /** The remaining tax and the VAT collected. */
   setAsideKobo: z.int(),
   walletFeesKobo: z.int(),
+  /** Negative when a logged fee has since been refunded. */
   unloggedWalletFeesKobo: z.int(),
 });
 export type TaxReport = z.infer<typeof taxReportSchema>;

@@ -43,10 +43,11 @@ export const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   transfer_fee_changed: 'The fee has changed. Check it before you send.',
   transfer_pending: 'A transfer is still on its way. Try again when it has finished.',
   wallet_not_empty: 'Transfer the money out of your wallet first.',
-  wallet_expense_immutable: "This expense was paid from your wallet, so its amount can't be changed.",
+  wallet_expense_immutable: "This expense was paid from your wallet, so its amount and date can't be changed.",
   expense_not_in_review: 'This expense has already been reviewed.',
   too_many_images: 'An expense can have up to 5 receipt photos.',
   recurrence_ended: 'This recurring invoice has ended. Start a new one instead.',
+  reminder_already_sent: 'Your client has already had a reminder e-mail today. You can still share one.',
   record_changed: 'This changed while you were working on it. Check it and try again.',
 
   payload_too_large: 'This is too large to send.',

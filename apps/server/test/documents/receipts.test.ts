@@ -3,6 +3,7 @@ import { startReceiptJobs } from '../../src/features/receipts/jobs.ts';
 import { startJobQueue } from '../../src/jobs/job-queue.ts';
 import { createSentInvoice } from '../support/invoices.ts';
 import { runDelayedJobs, waitForJobs } from '../support/jobs.ts';
+import { listStoredFiles } from '../support/media.ts';
 import { payByCredit, recordExternalPayment } from '../support/payments.ts';
 import { readPdfText } from '../support/pdf.ts';
 import { createProfile, createProfileWithWallet } from '../support/profiles.ts';
@@ -68,4 +69,14 @@ test('after an SMTP outage two workers send the receipt once', async () => {
   await runDelayedJobs();
 
   expect(mailer.listEmails(invoice.clientEmail)).toHaveLength(1);
+});
+
+test('deleting an invoice removes the receipt of its undone payment', async () => {
+  const { profile, invoice, payment } = await createPayment();
+  await profile.delete(`/payments/${payment.id}`);
+  await profile.post(`/invoices/${invoice.id}/void`);
+
+  await profile.delete(`/invoices/${invoice.id}`);
+
+  await expect.poll(() => listStoredFiles(profile)).toEqual([]);
 });

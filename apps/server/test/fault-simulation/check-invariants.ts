@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
+import { getReceiptPath } from '../../src/features/files/delete-files.ts';
 import { getWallet } from '../../src/features/wallet/queries.ts';
 import { calculateBalanceKobo } from '../paystack/simulator/records.ts';
 
@@ -89,7 +90,8 @@ export async function checkInvariants(cluster, users) {
   for (const [rule, query] of Object.entries(DATABASE_RULES)) {
     assert.deepEqual((await query.execute(cluster.database)).rows, [], rule);
   }
-  for (const { storagePath } of await cluster.database.selectFrom('receipts').select('storagePath').execute()) {
+  for (const { profileId, paymentId } of await cluster.database.selectFrom('receipts').selectAll().execute()) {
+    const storagePath = getReceiptPath(profileId, paymentId);
     assert.ok(fs.existsSync(path.join(cluster.environment.MEDIA_DIRECTORY, storagePath)), 'each receipt has its file');
   }
   await checkPayouts(cluster);

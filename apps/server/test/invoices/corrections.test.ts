@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { repeatConcurrently } from '../support/http-client.ts';
 import { createDraft, createSentInvoice, getInvoice, getPublicPage } from '../support/invoices.ts';
+import { waitForJobs } from '../support/jobs.ts';
 import { createAdjustment, payByCredit } from '../support/payments.ts';
+import { readPdfText } from '../support/pdf.ts';
 import { createProfileWithWallet } from '../support/profiles.ts';
 
 function buildCorrection(original) {
@@ -71,4 +73,13 @@ test('only one of two concurrent corrections is sent', async () => {
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test("a moved payment's receipt names the correction", async () => {
+  const { profile, original } = await createPartlySettledInvoice();
+  await waitForJobs();
+
+  const { payments } = await createSentInvoice(profile, buildCorrection(original));
+
+  expect(await readPdfText(await profile.get(`/payments/${payments[0].id}/receipt`))).toContain('Invoice INV-0002');
 });

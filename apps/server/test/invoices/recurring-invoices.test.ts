@@ -87,3 +87,12 @@ test('an ended schedule cannot be resumed', async () => {
 
   await expect(setStatus('active')).rejects.toThrow('recurrence_ended');
 });
+
+test('an automatic invoice for a client without an e-mail stays a draft', async () => {
+  const { profile, invoice } = await createMonthlySchedule({ shouldSend: true });
+  await profile.patch(`/clients/${invoice.clientId}`, { email: null });
+
+  await runJobTwice('2027-01-31');
+
+  expect(await listIssuedInvoices(profile)).toMatchObject([{ status: 'draft' }]);
+});

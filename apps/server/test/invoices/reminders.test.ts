@@ -60,10 +60,17 @@ test('an invoice that an unassigned credit probably pays gets no reminder', asyn
 test('a repeated manual reminder states the balance once', async () => {
   const { profile, invoice } = await createRemindedInvoice(false);
 
-  await repeatConcurrently(2, () => profile.post(`/invoices/${invoice.id}/reminders`));
+  await repeatConcurrently(2, () => profile.sendRequest('POST', `/invoices/${invoice.id}/reminders`));
   await waitForJobs();
 
   expect(mailer.listEmails(invoice.clientEmail)).toMatchObject([
     { text: expect.stringContaining('₦100,000.00 on invoice INV-0001 is due on 21 January 2027') },
   ]);
+});
+
+test('a second reminder on one day is refused', async () => {
+  const { profile, invoice } = await createRemindedInvoice(false);
+  await profile.post(`/invoices/${invoice.id}/reminders`);
+
+  await expect(profile.post(`/invoices/${invoice.id}/reminders`)).rejects.toThrow('reminder_already_sent');
 });

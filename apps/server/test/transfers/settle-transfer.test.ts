@@ -144,10 +144,10 @@ test('the expense of a pending transfer cannot be deleted', async () => {
   await expect(profile.delete(expenseUrl)).rejects.toThrow('transfer_pending');
 });
 
-test("a wallet expense's amount is fixed", async () => {
+test.each([{ amountMinor: 1 }, { date: '2026-12-31' }])('a wallet expense refuses the change %o', async (changes) => {
   const { profile, expenseUrl } = await startTransfer(ACCOUNT_NUMBERS.success);
 
-  await expect(profile.patch(expenseUrl, { amountMinor: 1 })).rejects.toThrow('wallet_expense_immutable');
+  await expect(profile.patch(expenseUrl, changes)).rejects.toThrow('wallet_expense_immutable');
 });
 
 test('deleting a wallet expense unlinks its transfer', async () => {

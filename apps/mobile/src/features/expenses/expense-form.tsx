@@ -79,7 +79,9 @@ export function ExpenseFormFields({ form, isAmountFixed = false, children }: Exp
       />
       <VendorField control={control} name="vendorId" isOptional={!shouldPayNow} />
       {children}
-      {!shouldPayNow && <DateField control={control} name="date" label="Date" maximumDate={getToday()} />}
+      {!shouldPayNow && (
+        <DateField control={control} name="date" label="Date" maximumDate={getToday()} isDisabled={isAmountFixed} />
+      )}
       <LinkFields />
     </FormProvider>
   );

@@ -9,4 +9,7 @@ export const SCHEDULE_BADGES: Record<RecurringInvoice['status'], BadgeProps> = {
   ended: { label: 'Ended', tone: 'neutral' },
 };
 
-export const SEND_SWITCH = { label: 'Send automatically', hint: 'When off, each invoice waits for you as a draft.' };
+export const SEND_SWITCH = {
+  label: 'Send automatically',
+  hint: 'When off, or if the client has no e-mail, each invoice waits for you as a draft.',
+};

@@ -13,6 +13,15 @@ export function WalletFees({
 }): ReactElement | null {
   const { generateId } = useDependencies();
   const logMutation = useLogWalletFees();
+  if (unloggedWalletFeesKobo < 0) {
+    return (
+      <Notice
+        tone="warning"
+        title={`${formatMoneyShort(-unloggedWalletFeesKobo)} in fees was refunded`}
+        message={`Take it off your "Wallet fees ${year}" expense.`}
+      />
+    );
+  }
   if (walletFeesKobo === 0) {
     return null;
   }

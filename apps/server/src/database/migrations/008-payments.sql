@@ -48,6 +48,8 @@ create table adjustments (
   is_rate_estimated boolean not null,
   date date not null,
   has_credit_note boolean not null default false,
+  -- Whether it was reversed because payments alone reached the total, rather than by the user.
+  is_superseded boolean not null default false,
   reversed_at timestamptz,
   foreign key (profile_id, invoice_id) references invoices (profile_id, id) on delete cascade
 );

@@ -4,12 +4,12 @@ import { ApiError, requireFound } from '../../api-error.ts';
 import type { Transaction } from '../../database/database.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { detectDuplicate } from '../duplicate-questions/queries.ts';
+import { detectDuplicate, withdrawQuestion } from '../duplicate-questions/queries.ts';
 import { type InvoiceRow, lockInvoices } from '../invoices/queries.ts';
-import { requireNotReplaced, requireSent } from '../invoices/require-status.ts';
+import { requireSent } from '../invoices/require-status.ts';
 import { payFromCredit } from '../payments/pay-from-credit.ts';
-import { listCreditPayments, markPaymentReversed, type PaymentRow } from '../payments/queries.ts';
-import { settleInvoice } from '../payments/settle-invoice.ts';
+import { listActivePayments, type PaymentRow } from '../payments/queries.ts';
+import { reversePayments } from '../payments/reverse-payments.ts';
 import {
   lockWalletTransaction,
   updateWalletTransaction,
@@ -41,9 +41,7 @@ async function changeAllocation(
     requireSent(invoice);
   }
   if (previousPayment !== undefined) {
-    requireNotReplaced(invoice);
-    await markPaymentReversed(transaction, previousPayment, now);
-    invoice = await settleInvoice(transaction, invoice, now);
+    invoice = await reversePayments(transaction, invoice, [previousPayment], now);
   }
   if (amountKobo > 0) {
     await payFromCredit(dependencies, transaction, { credit, invoice, amountKobo });
@@ -66,7 +64,7 @@ export async function replaceAllocations(
       );
     }
 
-    const previousPayments = await listCreditPayments(transaction, profileId, creditId);
+    const previousPayments = await listActivePayments(transaction, profileId, { walletTransactionId: creditId });
     const invoiceIds = [...new Set([...previousPayments, ...allocations].map(({ invoiceId }) => invoiceId))];
     const invoices = await lockInvoices(transaction, profileId, invoiceIds);
     for (const id of invoiceIds) {
@@ -81,6 +79,7 @@ export async function replaceAllocations(
       });
     }
     await updateWalletTransaction(transaction, credit, { unallocatedKobo: credit.amountKobo - allocatedKobo });
+    await withdrawQuestion(transaction, credit);
     await detectDuplicate(transaction, credit);
     await publishEvent(transaction, profileId, { type: 'wallet.updated' });
   });

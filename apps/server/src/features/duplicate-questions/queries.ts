@@ -84,3 +84,30 @@ export async function saveAnswer(
       .execute();
   }
 }
+
+/** New allocations make an open question, or the answer "same money", obsolete. The answer "different" stands. */
+export async function withdrawQuestion(
+  transaction: Transaction,
+  { profileId, id }: WalletTransactionRow,
+): Promise<void> {
+  await transaction
+    .deleteFrom('duplicateQuestions')
+    .where('profileId', '=', profileId)
+    .where('creditId', '=', id)
+    .where('isSameMoney', 'is not', false)
+    .execute();
+}
+
+export function findConfirmedDuplicate(
+  database: Database,
+  profileId: string,
+  recordId: string,
+): Promise<{ creditId: string } | undefined> {
+  return database
+    .selectFrom('duplicateQuestions')
+    .select('creditId')
+    .where('profileId', '=', profileId)
+    .where('isSameMoney', '=', true)
+    .where(sql`coalesce(payment_id, income_id)`, '=', recordId)
+    .executeTakeFirst();
+}

@@ -14,14 +14,12 @@ export async function updateExpense(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const expense = await lockExpense(transaction, profileId, expenseId);
-    const { amountMinor = expense.amountMinor, currency = expense.currency } = changes;
-    if (
-      expense.source === 'wallet_transfer' &&
-      (amountMinor !== expense.amountMinor || currency !== expense.currency)
-    ) {
+    const { amountMinor = expense.amountMinor, currency = expense.currency, date = expense.date } = changes;
+    const isUnchanged = amountMinor === expense.amountMinor && currency === expense.currency && date === expense.date;
+    if (expense.source === 'wallet_transfer' && !isUnchanged) {
       throw new ApiError(
         'wallet_expense_immutable',
-        `expenseId ${expenseId} has the amount and currency of its transfer`,
+        `expenseId ${expenseId} has the amount, currency and date of its transfer`,
       );
     }
 

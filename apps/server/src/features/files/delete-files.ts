@@ -9,3 +9,7 @@ export function getProfileDirectory(profileId: string): string {
 export function getExpenseDirectory(profileId: string, expenseId: string): string {
   return `${getProfileDirectory(profileId)}/expenses/${expenseId}`;
 }
+
+export function getReceiptPath(profileId: string, paymentId: string): string {
+  return `${getProfileDirectory(profileId)}/receipts/${paymentId}.pdf`;
+}

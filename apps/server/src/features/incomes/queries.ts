@@ -63,6 +63,6 @@ export async function updateIncomeRow(
     .execute();
 }
 
-export function deleteIncome(database: Database, profileId: string, incomeId: string): Promise<void> {
+export function deleteIncomeRow(database: Database, profileId: string, incomeId: string): Promise<void> {
   return deleteOwnedRow(database, 'incomes', profileId, incomeId);
 }

@@ -1,9 +1,9 @@
 import { incomeEndpoints } from '@invoicing/contract/incomes';
-import { publishEvent } from '../../database/publish-event.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { createIncome } from './create-income.ts';
-import { deleteIncome, getIncome, listIncomes } from './queries.ts';
+import { deleteIncome } from './delete-income.ts';
+import { getIncome, listIncomes } from './queries.ts';
 import { updateIncome } from './update-income.ts';
 
 export function registerIncomeRoutes(server: Server, dependencies: Dependencies): void {
@@ -38,8 +38,7 @@ export function registerIncomeRoutes(server: Server, dependencies: Dependencies)
   server.route({
     ...incomeEndpoints.deleteIncome,
     handler: async ({ session: { profileId }, params }, reply) => {
-      await deleteIncome(database, profileId, params.id);
-      await publishEvent(database, profileId, { type: 'income.updated' });
+      await deleteIncome(dependencies, profileId, params.id);
       return reply.code(204).send();
     },
   });

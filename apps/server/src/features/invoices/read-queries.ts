@@ -121,3 +121,13 @@ export async function hasPaymentsOrAdjustments(
   const adjustment = await selectAdjustments(database, profileId, invoiceId).executeTakeFirst();
   return payment !== undefined || adjustment !== undefined;
 }
+
+/** Includes the reversed payments. */
+export function listPaymentIds(database: Database, profileId: string, invoiceId: string): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('payments')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .where('invoiceId', '=', invoiceId)
+    .execute();
+}

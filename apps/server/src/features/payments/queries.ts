@@ -1,6 +1,5 @@
 import type { Payment } from '@invoicing/contract/payments';
 import type { Insertable, Selectable } from 'kysely';
-
 import { requireFound } from '../../api-error.ts';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Payments } from '../../database/schema.generated.ts';
@@ -36,16 +35,16 @@ export async function getPayment(
   return requireFound(await findPayment(database, profileId, paymentId), `paymentId ${paymentId}`);
 }
 
-export function listCreditPayments(
+export function listActivePayments(
   database: Database,
   profileId: string,
-  walletTransactionId: string,
+  owner: { walletTransactionId: string } | { invoiceId: string },
 ): Promise<PaymentRow[]> {
   return database
     .selectFrom('payments')
     .selectAll()
     .where('profileId', '=', profileId)
-    .where('walletTransactionId', '=', walletTransactionId)
+    .where((expression) => expression.and(owner))
     .where('reversedAt', 'is', null)
     .execute();
 }

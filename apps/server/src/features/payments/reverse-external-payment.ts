@@ -1,18 +1,9 @@
 import { ApiError } from '../../api-error.ts';
-import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { restoreDuplicateCredit } from '../duplicate-questions/restore-duplicate-credit.ts';
 import { lockInvoice } from '../invoices/queries.ts';
-import { requireNotReplaced } from '../invoices/require-status.ts';
-import { getPayment, markPaymentReversed, type PaymentRow } from './queries.ts';
-import { settleInvoice } from './settle-invoice.ts';
-
-/** Locks the payment's invoice. */
-export async function reversePayment(transaction: Transaction, payment: PaymentRow, now: Date): Promise<void> {
-  const invoice = await lockInvoice(transaction, payment.profileId, payment.invoiceId);
-  requireNotReplaced(invoice);
-  await markPaymentReversed(transaction, payment, now);
-  await settleInvoice(transaction, invoice, now);
-}
+import { getPayment } from './queries.ts';
+import { reversePayments } from './reverse-payments.ts';
 
 export async function reverseExternalPayment(
   { database, clock }: Dependencies,
@@ -27,6 +18,8 @@ export async function reverseExternalPayment(
         `paymentId ${paymentId} is reversed by changing its credit's allocations`,
       );
     }
-    await reversePayment(transaction, payment, clock.now());
+    await restoreDuplicateCredit(transaction, profileId, paymentId);
+    const invoice = await lockInvoice(transaction, profileId, payment.invoiceId);
+    await reversePayments(transaction, invoice, [payment], clock.now());
   });
 }

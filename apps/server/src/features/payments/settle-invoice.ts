@@ -1,7 +1,6 @@
 import { findPaidDate } from '@invoicing/domain/invoice-status';
 import { sumAmounts } from '@invoicing/domain/money';
 import { assignVatShares } from '@invoicing/domain/vat-shares';
-
 import type { Transaction } from '../../database/database.ts';
 import { publishEvent } from '../../database/publish-event.ts';
 import { type InvoiceRow, updateInvoice } from '../invoices/queries.ts';
@@ -24,7 +23,7 @@ export async function settleInvoice(transaction: Transaction, invoice: InvoiceRo
   // The client paid in full after all, so nothing was withheld or written off.
   if (paidMinor >= totalMinor) {
     for (const adjustment of settlements.filter(({ type }) => type !== 'payment')) {
-      await updateSettlement(transaction, profileId, adjustment, { reversedAt: now.toISOString() });
+      await updateSettlement(transaction, profileId, adjustment, { reversedAt: now.toISOString(), isSuperseded: true });
     }
     settlements = payments;
   }

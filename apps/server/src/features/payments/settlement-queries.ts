@@ -36,7 +36,7 @@ export async function updateSettlement(
   transaction: Transaction,
   profileId: string,
   settlement: Settlement,
-  changes: { vatNgnKobo: number } | { reversedAt: string },
+  changes: { vatNgnKobo: number } | { reversedAt: string; isSuperseded: true },
 ): Promise<void> {
   await transaction
     .updateTable(settlement.type === 'payment' ? 'payments' : 'adjustments')
@@ -59,4 +59,17 @@ export async function moveSettlements(
       .where('invoiceId', '=', id)
       .execute();
   }
+}
+
+export async function restoreSupersededAdjustments(
+  transaction: Transaction,
+  { profileId, id }: InvoiceRow,
+): Promise<void> {
+  await transaction
+    .updateTable('adjustments')
+    .set({ reversedAt: null, isSuperseded: false })
+    .where('profileId', '=', profileId)
+    .where('invoiceId', '=', id)
+    .where('isSuperseded', '=', true)
+    .execute();
 }

@@ -1,11 +1,11 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { sanitizeFileName } from '../../http/send-file.ts';
-import { getProfileDirectory } from '../files/delete-files.ts';
+import { getReceiptPath } from '../files/delete-files.ts';
 import type { Receipt } from './get-receipt.ts';
-import { insertReceipt } from './queries.ts';
+import { upsertReceipt } from './queries.ts';
 import { renderReceiptPdf } from './render-receipt-pdf.ts';
 
-/** Renders and stores the PDF on the first call, so that every later copy is the same document. */
+/** Renders and stores the PDF unless a current one is stored. */
 export async function getReceiptPdf(
   { database, fileStorage }: Dependencies,
   receipt: Receipt,
@@ -17,10 +17,10 @@ export async function getReceiptPdf(
   }
 
   const content = await renderReceiptPdf(invoice, payment);
-  const storagePath = `${getProfileDirectory(profileId)}/receipts/${payment.id}.pdf`;
+  const storagePath = getReceiptPath(profileId, payment.id);
   await database.transaction().execute(async (transaction) => {
     // The row's foreign key delays a concurrent account deletion until the file exists for it to delete.
-    await insertReceipt(transaction, { profileId, paymentId: payment.id, storagePath });
+    await upsertReceipt(transaction, { profileId, paymentId: payment.id, storagePath });
     await fileStorage.writeFile(storagePath, content);
   });
   return { filename, content };

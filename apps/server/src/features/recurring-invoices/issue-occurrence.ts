@@ -4,6 +4,7 @@ import { findOccurrence } from '@invoicing/domain/recurrence';
 import { z } from 'zod';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getClient } from '../clients/queries.ts';
 import { emailInvoiceJob } from '../invoice-delivery/email-invoice.ts';
 import { markSent } from '../invoice-delivery/send-invoice.ts';
 import { createDraft } from '../invoices/create-invoice.ts';
@@ -16,14 +17,15 @@ export const issueOccurrenceJob = {
   payloadSchema: z.object({ profileId: z.string(), scheduleId: z.string() }),
 };
 
-/** Without an e-mail left in the quota, the invoice stays a draft, which the user sees, rather than sent to nobody. */
+/** An invoice that cannot be e-mailed stays a draft, because "sent" would hide that the client never got it. */
 async function sendDraft(
   { jobQueue, clock }: Dependencies,
   transaction: Transaction,
   draft: InvoiceRow,
 ): Promise<void> {
   const { profileId, id: invoiceId } = draft;
-  if (await tryConsumeQuota(transaction, 'emails', profileId, clock.now())) {
+  const { email } = await getClient(transaction, profileId, draft.clientId);
+  if (email !== null && (await tryConsumeQuota(transaction, 'emails', profileId, clock.now()))) {
     await markSent(transaction, draft, clock.now());
     await jobQueue.enqueueJob(transaction, emailInvoiceJob, { profileId, invoiceId });
   }

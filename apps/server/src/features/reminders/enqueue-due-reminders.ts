@@ -2,7 +2,7 @@ import { addDays, getLagosDate, getStartOfLagosDay } from '@invoicing/domain/dat
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { listSuggestions } from '../credits/list-suggestions.ts';
-import { tryConsumeQuota } from '../quotas/queries.ts';
+import { refundQuota, tryConsumeQuota } from '../quotas/queries.ts';
 import { listWalletTransactions } from '../wallet/transaction-queries.ts';
 import { emailReminderJob } from './email-reminder.ts';
 import { insertReminder, listRemindableInvoices } from './queries.ts';
@@ -32,9 +32,13 @@ export async function enqueueDueReminders({ database, jobQueue, clock }: Depende
       continue;
     }
     await database.transaction().execute(async (transaction) => {
-      const isNew = await insertReminder(transaction, { profileId, invoiceId, date: today });
-      if (isNew && (await tryConsumeQuota(transaction, 'emails', profileId, clock.now()))) {
+      if (!(await tryConsumeQuota(transaction, 'emails', profileId, clock.now()))) {
+        return;
+      }
+      if (await insertReminder(transaction, { profileId, invoiceId, date: today })) {
         await jobQueue.enqueueJob(transaction, emailReminderJob, { profileId, invoiceId });
+      } else {
+        await refundQuota(transaction, 'emails', profileId);
       }
     });
   }

@@ -1,4 +1,5 @@
 import { getLagosDate } from '@invoicing/domain/dates';
+import { ApiError } from '../../api-error.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { reserveClientEmail } from '../invoice-delivery/send-invoice.ts';
 import { lockInvoice } from '../invoices/queries.ts';
@@ -16,8 +17,9 @@ export async function sendReminder(
     requireSent(invoice);
     await reserveClientEmail(transaction, invoice, clock.now());
     // A client gets at most one reminder a day for an invoice, whoever triggers it.
-    if (await insertReminder(transaction, { profileId, invoiceId, date: getLagosDate(clock.now()) })) {
-      await jobQueue.enqueueJob(transaction, emailReminderJob, { profileId, invoiceId });
+    if (!(await insertReminder(transaction, { profileId, invoiceId, date: getLagosDate(clock.now()) }))) {
+      throw new ApiError('reminder_already_sent', `invoiceId ${invoiceId} has had a reminder today`);
     }
+    await jobQueue.enqueueJob(transaction, emailReminderJob, { profileId, invoiceId });
   });
 }

@@ -71,5 +71,5 @@ export async function getWalletFees(
     .where('status', '=', 'success')
     .where(isInRange('date', range))
     .executeTakeFirstOrThrow();
-  return { walletFeesKobo: feesKobo, unloggedWalletFeesKobo: Math.max(0, feesKobo - loggedKobo) };
+  return { walletFeesKobo: feesKobo, unloggedWalletFeesKobo: feesKobo - loggedKobo };
 }

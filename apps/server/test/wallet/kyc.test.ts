@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
-import { buildErrorResponse } from '../support/http-client.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { buildErrorResponse, repeatConcurrently } from '../support/http-client.ts';
+import { waitForJobs } from '../support/jobs.ts';
 import { buildKycRequest, createProfile, createProfileWithWallet, TRANSFER_PIN } from '../support/profiles.ts';
 import { bankingPartner } from '../support/test-server.ts';
 
@@ -58,4 +59,16 @@ test('a partner outage is a 503', async () => {
   expect(await profile.sendRequest('POST', '/wallet/kyc', buildKycRequest())).toMatchObject(
     buildErrorResponse(503, 'partner_unavailable'),
   );
+});
+
+test('concurrent events ask the partner for an account once', async () => {
+  const profile = await createProfile();
+  await profile.post('/wallet/kyc', buildKycRequest());
+  await waitForJobs();
+  const syncAccount = vi.spyOn(bankingPartner, 'syncAccount');
+  onTestFinished(() => syncAccount.mockRestore());
+
+  await repeatConcurrently(15, () => bankingPartner.decideKyc(profile.id, 'active'));
+
+  expect(syncAccount).toHaveBeenCalledTimes(1);
 });

@@ -44,7 +44,8 @@ export const dependencies = {
   },
   logger,
   database,
-  jobQueue: await startJobQueue(databaseUrl, logger),
+  // Tests call the scheduled jobs themselves, so that no result depends on the time of day.
+  jobQueue: { ...(await startJobQueue(databaseUrl, logger)), scheduleJob: () => Promise.resolve() },
   bankingPartner,
   mailer,
   fileStorage: createDiskFileStorage(mediaDirectory),
